@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{common,server,dev,bench}/test/**/*.test.ts'],
+    setupFiles: ['common/test/seedPropertyTests.ts'],
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    // Each worker opens about 20 of PostgreSQL's default 100 connections.
+    maxWorkers: 3,
+  },
+});
