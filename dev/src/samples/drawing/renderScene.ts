@@ -1,0 +1,61 @@
+import {
+  createCanvas,
+  Path2D,
+  type Canvas,
+  type SKRSContext2D,
+} from '@napi-rs/canvas';
+import sharp from 'sharp';
+import { paintEmoji } from './paintEmoji';
+import { paintText } from './paintText';
+import { SCENE_WIDTH, type Scene, type Shape } from './shapes';
+
+const JPEG_QUALITY = 92;
+const FRAME_DELAY_MS = 450;
+const LAST_FRAME_DELAY_MS = 2600;
+
+async function paintShape(context: SKRSContext2D, shape: Shape): Promise<void> {
+  switch (shape.kind) {
+    case 'rectangle':
+      context.fillStyle = shape.color;
+      context.beginPath();
+      context.roundRect(...shape.box, shape.radius);
+      return context.fill();
+    case 'path':
+      context.fillStyle = shape.color;
+      return context.fill(new Path2D(shape.data));
+    case 'text':
+      return paintText(context, shape);
+    case 'emoji':
+      return paintEmoji(context, shape);
+  }
+}
+
+async function paintFrame(
+  scene: Scene,
+  frameShapes: readonly Shape[] = [],
+): Promise<Canvas> {
+  const canvas = createCanvas(SCENE_WIDTH, scene.height);
+  const context = canvas.getContext('2d');
+  context.fillStyle = scene.background;
+  context.fillRect(0, 0, SCENE_WIDTH, scene.height);
+  for (const shape of [...scene.shapes, ...frameShapes]) {
+    await paintShape(context, shape);
+  }
+  return canvas;
+}
+
+/** Encodes `scene` as a GIF if it has frames, otherwise as a JPEG. */
+export async function renderScene(scene: Scene): Promise<Buffer> {
+  if (!scene.frames) {
+    return (await paintFrame(scene)).encode('jpeg', JPEG_QUALITY);
+  }
+  const frames = await Promise.all(
+    scene.frames.map(async shapes =>
+      (await paintFrame(scene, shapes)).encode('png'),
+    ),
+  );
+  const delay = frames.map(() => FRAME_DELAY_MS).with(-1, LAST_FRAME_DELAY_MS);
+  return sharp(frames, { join: { animated: true } })
+    .gif({ delay, effort: 1, dither: 0 })
+    .toBuffer();
+}
