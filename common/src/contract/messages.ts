@@ -25,8 +25,9 @@ export const messageSchema = messageContentSchema.extend({
   /** The server's order: larger is later. Not contiguous. */
   sequence: countSchema,
   memeId: idSchema.nullable(),
+  isReply: z.boolean(),
   replyToId: idSchema.nullable(),
-  /** The quoted parent. Null beside a `replyToId` when the parent was removed. */
+  /** The quoted parent. Null in a reply whose parent was removed. */
   replyTo: messageContentSchema.nullable(),
   laughedAt: timestampSchema.nullable(),
   /** Emoji by user id. */

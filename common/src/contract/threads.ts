@@ -6,7 +6,8 @@ import { noContentSchema, type RouteTable } from './route';
 
 export const threadSchema = z.strictObject({
   id: idSchema,
-  memberIds: z.tuple([idSchema, idSchema]),
+  /** Both members, or only the caller when the other account is deleted. */
+  memberIds: z.array(idSchema),
   lastMessageAt: timestampSchema,
   /** Holds the caller's entry only. */
   unread: z.record(idSchema, countSchema),
