@@ -1,0 +1,17 @@
+import pino, { type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+/** Keeps the message and stack only: libraries attach rows, addresses and credentials to their errors. */
+function serializeError(error: Error): object {
+  const { type, message, stack } = pino.stdSerializers.err(error);
+  return { type, message, stack };
+}
+
+/** Writes JSON lines, by default to standard output without blocking the event loop. */
+export function createLogger(
+  level: string,
+  destination: DestinationStream = pino.destination({ sync: false }),
+): Logger {
+  return pino({ level, serializers: { err: serializeError } }, destination);
+}
