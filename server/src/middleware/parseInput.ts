@@ -1,0 +1,37 @@
+import { promisify } from 'node:util';
+import { LIMITS, type Route } from '@kikir/common';
+import express, { type Request, type Response } from 'express';
+import { ApiError, formatValidationError } from '../errors';
+
+/** Reads the request stream into `request.body`. */
+export type BodyReader = (
+  request: Request,
+  response: Response,
+) => Promise<void>;
+
+// Parsing every Content-Type keeps a mislabelled body from being silently ignored.
+export const readJsonBody: BodyReader = promisify(
+  express.json({ limit: LIMITS.maxJsonBodyBytes, type: () => true }),
+);
+
+/** Validates the path parameters together with the query (GET) or the body. */
+export function parseInput(route: Route, request: Request): object {
+  const fields =
+    route.method === 'get'
+      ? request.query
+      : (request.body as object | undefined);
+  if (Array.isArray(fields)) {
+    throw new ApiError(
+      'invalid_input',
+      'The request body must be a JSON object, not an array',
+    );
+  }
+  const { data, error } = route.input.safeParse({
+    ...fields,
+    ...request.params,
+  });
+  if (error) {
+    throw new ApiError('invalid_input', formatValidationError(error));
+  }
+  return data;
+}
