@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
+// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createRootComponent } from './src/device/native/rootComponent';
 
-AppRegistry.registerComponent(appName, () => App);
+const Root = createRootComponent(App);
+
+AppRegistry.registerComponent(appName, () => Root);

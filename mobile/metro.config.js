@@ -1,11 +1,10 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // npm hoists dependencies to the repository root and links @kikir/common there.
+  watchFolders: [
+    path.resolve(__dirname, '../node_modules'),
+    path.resolve(__dirname, '../common'),
+  ],
+});
