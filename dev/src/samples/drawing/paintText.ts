@@ -98,15 +98,15 @@ export function paintText(context: SKRSContext2D, shape: TextShape): void {
   const top = y + (height - lines.length * lineHeight) / 2;
   const getLeft = (textWidth: number): number =>
     x + (width - textWidth) * ALIGN_RATIOS[shape.align];
+  const blockWidth = Math.max(...lines.map(line => line.width));
 
   if (shape.bubbleColor) {
-    const textWidth = Math.max(...lines.map(line => line.width));
     context.fillStyle = shape.bubbleColor;
     context.beginPath();
     context.roundRect(
-      getLeft(textWidth) - BUBBLE_PADDING.x,
+      getLeft(blockWidth) - BUBBLE_PADDING.x,
       top - BUBBLE_PADDING.y,
-      textWidth + 2 * BUBBLE_PADDING.x,
+      blockWidth + 2 * BUBBLE_PADDING.x,
       lines.length * lineHeight + 2 * BUBBLE_PADDING.y,
       BUBBLE_RADIUS,
     );
@@ -118,7 +118,7 @@ export function paintText(context: SKRSContext2D, shape: TextShape): void {
   lines.forEach((line, index) => {
     context.fillText(
       line.text,
-      getLeft(line.width),
+      getLeft(shape.bubbleColor ? blockWidth : line.width),
       firstBaseline + index * lineHeight,
     );
   });

@@ -45,11 +45,11 @@ export const CAT_MANAGEMENT: Community = {
       'The saucer under the plant',
       ['😾', '😻'],
     ),
-    'Last meal was eleven minutes ago': createHeadline(
+    'He is now sitting in it': createHeadline(
       'The Windowsill Times',
-      'Bottom of bowl visible',
+      'Suitcase seen on bed',
       '🙀',
-      'Gap is “the size of a coin”. Authorities remain on the sofa.',
+      '“Nobody ran this past me,” says head of household, adding fur to every shirt.',
     ),
     'Cancel my afternoon': createAchievement(
       '🐈‍⬛',

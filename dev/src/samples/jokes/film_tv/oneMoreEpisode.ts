@@ -21,9 +21,9 @@ export const ONE_MORE_EPISODE: Community = {
       ['Choosing the film', 37],
       ['Finding out what else that man was in', 55],
     ),
-    'I don’t have that kind of time': createPreference(
-      'One film of two and a half hours',
-      'Seven one-hour episodes, standing up for the last because I’m “going to bed”',
+    'Maybe they’ll make better choices this time': createPreference(
+      'Any of the 340 masterpieces on my list',
+      'The sitcom I can recite, from the top',
     ),
     'Remote in hand at all times': createBarChart(
       'Modern sound mixing',

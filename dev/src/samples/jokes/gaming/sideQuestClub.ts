@@ -35,9 +35,9 @@ export const SIDE_QUEST_CLUB: Community = {
       'Could I have that apple?',
       '40 gold.',
     ),
-    'There could have been a chest': createPreference(
-      'Taking the correct path',
-      'Realising it’s the correct path and running back in horror',
+    'It has a little cape': createPreference(
+      'Legendary armour, +900 defence, slightly wrong green',
+      'Dying instantly in a matching outfit',
     ),
     'The eleven anvils were fine': createDialog(
       ['🌼', 'Inventory'],

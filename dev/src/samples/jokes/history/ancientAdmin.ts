@@ -38,10 +38,10 @@ export const ANCIENT_ADMIN: Community = {
       'Watching from the afterlife as a museum labels my back scratcher “sceptre of a high priest”',
       '👻🏛️',
     ),
-    'Twice a year, every year': createSign(
+    'Scholars still debate its purpose': createSign(
       'Stone circle',
-      'The clocks go forward on Sunday. All 400 volunteers please bring rope.',
-      '🪨😩',
+      'Roof coming soon. The builder has just popped out for a part. (2500 BC)',
+      '🪨🚧',
     ),
     'Your swords may not be compatible': createDialog(
       ['⚒️', 'Age update'],

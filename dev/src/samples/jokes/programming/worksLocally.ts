@@ -16,9 +16,9 @@ export const WORKS_LOCALLY: Community = {
   language: 'en',
   creatorNames: ['stack_underflow', 'off_by_two', 'null_and_void'],
   layoutsByTitle: {
-    'Debugging, stage two': createPreference(
-      'Setting a breakpoint',
-      'print(“here”) print(“here2”) print(“HOW”)',
+    'Now I have two things to maintain': createPreference(
+      'Fixing the alert that fires every night',
+      'Writing a bot that replies “looking into it”',
     ),
     'Nobody touch anything': createReaction(
       'When the test you wrote to prove the bug exists passes',
@@ -30,10 +30,10 @@ export const WORKS_LOCALLY: Community = {
       ['😰', 'login please, I have a family'],
       ['🫥', 'revert to Tuesday'],
     ),
-    'Progress is progress': createDialog(
-      ['🎉', 'Compiler'],
-      'Congratulations! After five hours you have earned a different error.',
-      ['Call my parents', 'Frame it'],
+    'Warmer. Warmer. Cold.': createDialog(
+      ['🕵️', 'Compiler'],
+      'There is a missing bracket on line 812 of your 40-line file.',
+      ['Give me a hint', 'Add one anywhere'],
     ),
     'It has its own on-call rota now': createDefinition(
       'temporary fix',
@@ -47,7 +47,7 @@ export const WORKS_LOCALLY: Community = {
       '🤫',
       'Stops the moment I get someone to look at it',
     ),
-    'The cache was also a day of my life': createProgressAnimation(
+    'It knew the whole time': createProgressAnimation(
       ['🏗️', 'Building for 47 minutes…'],
       ['🫠', 'Failed: line 1 has a space at the end'],
     ),

@@ -22,10 +22,10 @@ export const LAB_NOTEBOOK: Community = {
         'It went down two flights of stairs and then it worked.',
       ],
     ),
-    'The other 41 were shy': createDefinition(
-      'typical result',
-      'noun, in a figure caption',
-      'The single most beautiful thing that has ever happened in this laboratory.',
+    'It knows what it did': createDefinition(
+      'outlier',
+      'noun',
+      'The one measurement I took while my supervisor was watching.',
       '🔬',
     ),
     'Anonymous peer review': createChat(
