@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{common,server,dev,bench}/test/**/*.test.ts'],
+    globalSetup: ['server/test/support/globalSetup.ts'],
     setupFiles: ['common/test/seedPropertyTests.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
