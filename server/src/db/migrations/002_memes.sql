@@ -23,6 +23,8 @@ CREATE TABLE memes (
   community_name text NOT NULL CHECK (community_name <> ''),
   community_key text NOT NULL,
   uploader_id uuid REFERENCES users ON DELETE CASCADE,
+  -- The meme whose image an upload repeats.
+  duplicate_of_id uuid REFERENCES memes ON DELETE SET NULL,
 
   -- Each cause of hiding has its own column, so that undoing one never undoes another.
   is_approved boolean NOT NULL,
@@ -49,3 +51,4 @@ CREATE TABLE memes (
 );
 
 CREATE INDEX ON memes (uploader_id, ordinal) WHERE uploader_id IS NOT NULL;
+CREATE INDEX ON memes (duplicate_of_id) WHERE duplicate_of_id IS NOT NULL;
