@@ -40,7 +40,9 @@ const POSTS = COMMUNITIES.flatMap(community =>
 export const CATALOG: readonly { meme: SampleMeme; scene: Scene }[] = POSTS.map(
   ({ community, title, layout }, index) => {
     const { category, language } = community;
-    const scene = layout(getCyclicItem(PALETTES, index), language);
+    // Seeded by the title, so that adding a joke changes no other image.
+    const seed = getDigest(title).readUInt16BE();
+    const scene = layout(getCyclicItem(PALETTES, seed), language);
     const contentHash = getDigest(JSON.stringify(scene)).toString('hex', 0, 8);
     const meme = {
       id: index + 1,
@@ -50,9 +52,7 @@ export const CATALOG: readonly { meme: SampleMeme; scene: Scene }[] = POSTS.map(
       language,
       creatorName: getCyclicItem(community.creatorNames, index),
       communityName: community.name,
-      upvoteCount:
-        MIN_UPVOTE_COUNT +
-        (getDigest(title).readUInt16BE() % UPVOTE_COUNT_RANGE),
+      upvoteCount: MIN_UPVOTE_COUNT + (seed % UPVOTE_COUNT_RANGE),
       fileName: `${contentHash}.${scene.frames ? 'gif' : 'jpg'}`,
     };
     return { meme, scene };

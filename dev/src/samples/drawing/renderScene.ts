@@ -1,15 +1,17 @@
 import {
   createCanvas,
+  GifEncoder,
   Path2D,
   type Canvas,
   type SKRSContext2D,
 } from '@napi-rs/canvas';
-import sharp from 'sharp';
 import { paintEmoji } from './paintEmoji';
 import { paintText } from './paintText';
 import { SCENE_WIDTH, type Scene, type Shape } from './shapes';
 
 const JPEG_QUALITY = 92;
+/** The palette of a GIF frame is built from every nth pixel. */
+const GIF_SAMPLING_INTERVAL = 30;
 const FRAME_DELAY_MS = 450;
 const LAST_FRAME_DELAY_MS = 2600;
 
@@ -49,13 +51,14 @@ export async function renderScene(scene: Scene): Promise<Buffer> {
   if (!scene.frames) {
     return (await paintFrame(scene)).encode('jpeg', JPEG_QUALITY);
   }
-  const frames = await Promise.all(
-    scene.frames.map(async shapes =>
-      (await paintFrame(scene, shapes)).encode('png'),
-    ),
-  );
-  const delay = frames.map(() => FRAME_DELAY_MS).with(-1, LAST_FRAME_DELAY_MS);
-  return sharp(frames, { join: { animated: true } })
-    .gif({ delay, effort: 1, dither: 0 })
-    .toBuffer();
+  const encoder = new GifEncoder(SCENE_WIDTH, scene.height, {
+    quality: GIF_SAMPLING_INTERVAL,
+  });
+  for (const shapes of scene.frames) {
+    const frame = await paintFrame(scene, shapes);
+    const delay =
+      shapes === scene.frames.at(-1) ? LAST_FRAME_DELAY_MS : FRAME_DELAY_MS;
+    encoder.addFrame(frame.data(), SCENE_WIDTH, scene.height, { delay });
+  }
+  return encoder.finish();
 }

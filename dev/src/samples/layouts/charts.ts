@@ -74,7 +74,7 @@ export function createPieChart(
         });
         return [
           createSector(
-            [360, 356, 190],
+            [360, 364, 184],
             getStartTurns(index),
             getStartTurns(index + 1),
             color,

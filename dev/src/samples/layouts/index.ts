@@ -1,3 +1,4 @@
+export * from './animations';
 export * from './captions';
 export * from './charts';
 export * from './comics';

@@ -17,7 +17,7 @@ export const MINISTRY_OF_NONSENSE: Community = {
   creatorNames: ['form_in_triplicate', 'deputy_turnip', 'acting_walrus'],
   layoutsByTitle: {
     'Wednesday to cover both shifts': createHeadline(
-      'The Official Record',
+      'The Ministry Memo',
       'Thursday cancelled after poor reviews',
       '📅',
       'Anyone born on one should report to the town hall to be rescheduled.',
@@ -57,11 +57,11 @@ export const MINISTRY_OF_NONSENSE: Community = {
       'We have updated our terms. From Monday, down will be slightly to the left.',
       ['Accept', 'Lean'],
     ),
-    'The data speaks for itself': createBarChart(
+    'Ignorance was bliss': createBarChart(
       'Horses in my kitchen',
-      ['Monday', 3],
-      ['Tuesday', 3],
-      ['The day I bought a horse counter', 100],
+      ['Last week', 0],
+      ['Yesterday', 0],
+      ['Since I bought the horse detector', 100],
     ),
   },
 };

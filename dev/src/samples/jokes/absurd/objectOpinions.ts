@@ -49,10 +49,10 @@ export const OBJECT_OPINIONS: Community = {
       '🥚',
       'Has not replied to any of my letters',
     ),
-    'Dress for the job you want': createPoster(
-      'Lied on my application',
-      '🌉',
-      'and now I have to be a bridge',
+    'Onboarding starts at dusk': createPoster(
+      'Exaggerated on my application',
+      '🌝',
+      'now I’m in charge of the tides',
     ),
   },
 };

@@ -24,7 +24,7 @@ export const OLUR_OYLE_SEYLER: Community = {
     ),
     'Kepçe izlemek ciddi iştir': createChecklist(
       'Emeklinin mesaisi',
-      '8.00 İnşaatın önünde yerini al',
+      'İnşaatın önünde yerini al',
       'Elleri arkada bağla',
       '“O temel tutmaz” de',
       'Ekmek alıp eve dön',

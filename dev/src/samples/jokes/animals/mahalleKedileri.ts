@@ -28,7 +28,7 @@ export const MAHALLE_KEDILERI: Community = {
       '8.15 vapuru',
       3,
       'Simit bayat, atışlar isabetsiz. İki kıta arası peşinizden uçuyoruz, insan bir de peynir atar.',
-      ['🐦', 'Martı, düzenli yolcu'],
+      ['🕊️', 'Martı, düzenli yolcu'],
     ),
     'Otobüsle gittim': createChat(
       ['🐱', 'Kaputtaki kedi'],

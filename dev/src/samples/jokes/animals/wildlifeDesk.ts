@@ -31,7 +31,7 @@ export const WILDLIFE_DESK: Community = {
     'Management accepts no liability and is a gull': createSign(
       'Beach rules',
       'You are not buying chips. You are briefly holding them.',
-      '🐦🍟',
+      '🕊️🍟',
     ),
     'Architecture is about restraint': createChecklist(
       'Pigeon builds a nest',
@@ -40,11 +40,11 @@ export const WILDLIFE_DESK: Community = {
       'Lay egg near the stick',
       'Second stick',
     ),
-    'It’s a lifestyle': createVennDiagram(
-      'Owls',
+    'Only one of us is a protected species': createVennDiagram(
+      'Pandas',
       'Me',
-      '🦉',
-      'Up all night, look wise, have exactly one question',
+      '🐼',
+      'Eat one thing, fall off furniture, would not last a day unsupervised',
     ),
     'Running a little late': createChat(
       ['🦥', 'Sloth'],
@@ -54,13 +54,13 @@ export const WILDLIFE_DESK: Community = {
     ),
     'Has never once been sorry': createStarterPack(
       'Park goose',
-      ['😤', 'Born furious'],
+      ['🪿', 'Born furious'],
       ['🛣️', 'Owns the path'],
       ['🍞', 'Accepts gift, attacks giver'],
       ['📯', 'One opinion, very loud'],
     ),
-    'Please stop asking about the plan': createReaction(
-      'A beaver, on holiday, trying to relax, hearing a tap run in the next room',
+    'He’s only going to take a look': createReaction(
+      'A beaver, on the first night of his holiday, hearing the hotel tap drip',
       '🦫🚰',
     ),
   },

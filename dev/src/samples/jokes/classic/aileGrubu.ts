@@ -23,7 +23,7 @@ export const AILE_GRUBU: Community = {
       ['Çay', 42],
       ['Kapı önünde vedalaşma', 100],
     ),
-    'Dört dakika duştaydım': createChat(
+    'Dört dakikada 11 cevapsız arama': createChat(
       ['👩', 'Annem'],
       'Niye açmıyorsun? Dayın hastaneleri arıyor.',
       'Anne duştaydım, ne oldu?',

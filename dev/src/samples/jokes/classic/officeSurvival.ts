@@ -27,11 +27,11 @@ export const OFFICE_SURVIVAL: Community = {
       ['Counting how many are left before me', 33],
       ['Rehearsing my own name', 65],
     ),
-    'It has been 45 minutes': createChat(
+    'Longest four minutes of my career': createChat(
       ['👔', 'Manager'],
       'Hi, got a minute?',
       'Of course. I’ve packed my desk and told my family.',
-      'How do I rotate a PDF',
+      'My screen has gone sideways',
     ),
     'The hand just does it': createAchievement(
       '👋',

@@ -7,11 +7,11 @@ export const KITCHEN_DRAWER: Community = {
   language: 'en',
   creatorNames: ['crumb_tray', 'felt_tip', 'spare_speech_bubble'],
   layoutsByTitle: {
-    'The window was 4:10 to 4:15 am': createComic(
-      ['🙂', 'Are you ready?'],
-      ['🥑', 'Not yet. Don’t rush me.'],
-      ['😊', 'Morning! How about now?'],
-      ['🥑', 'I waited for you. I died waiting.'],
+    'A lovely retirement plan': createComic(
+      ['🍌', 'I’ve got spots. Is this the end?'],
+      ['🙂', 'No! You’re going to be banana bread.'],
+      ['🍌', 'Who are all these others in the freezer?'],
+      ['😬', 'They are also going to be banana bread.'],
     ),
     'Job satisfaction': createComic(
       ['🚨', 'FIRE! FIRE! EVERYBODY OUT!'],

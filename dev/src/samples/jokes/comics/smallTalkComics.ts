@@ -31,8 +31,8 @@ export const SMALL_TALK_COMICS: Community = {
       ['🧞', 'You can have ANYTHING.'],
       ['😅', 'What are other people getting?'],
     ),
-    'A classic misdiagnosis': createComic(
-      ['⛄', 'Doctor, I keep losing weight.'],
+    'Seeking a second opinion': createComic(
+      ['⛄', 'Doctor, I keep getting shorter.'],
       ['🧑‍⚕️', 'Since when?'],
       ['⛄', 'Since the lovely weather started.'],
       ['🧑‍⚕️', 'It’s stress. Try a hot bath.'],

@@ -24,7 +24,7 @@ export const PLOT_HOLE_PATROL: Community = {
     ),
     'Has 48 hours': createStarterPack(
       'TV detective',
-      ['🧶', 'Huge budget for red string'],
+      ['🧶', 'Huge budget for string'],
       ['🌧️', 'Stares at a grey sea'],
       ['🎻', 'Late for the school play'],
       ['💡', '“Wait. Say that again.”'],
@@ -32,12 +32,12 @@ export const PLOT_HOLE_PATROL: Community = {
     'Film ends after eleven minutes': createHeadline(
       'The Third Act',
       'Woman lets him explain',
-      '💬',
+      '💑',
       '“Oh, she’s your sister,” she said. Nobody had to run through an airport.',
     ),
     'Such a bargain, and so much character': createSign(
       'House for sale',
-      'Five bedrooms. Dog refuses to enter. The doll is included and cannot be excluded.',
+      'Five bedrooms. Dog will not enter. The doll is included and cannot be excluded.',
       '🏚️🐕',
     ),
     'I’m in': createDialog(
@@ -58,12 +58,12 @@ export const PLOT_HOLE_PATROL: Community = {
         'Two floors, park view, a different coat for every feeling.',
       ],
     ),
-    'She was up at four making that': createChecklist(
-      'Breakfast in a film',
-      'Mum cooks for forty',
-      'Come downstairs late',
-      'Take one grape and leave',
-      'Apologise to that woman',
+    'Year nine of the zombies': createChecklist(
+      'Surviving the apocalypse',
+      'Perfect teeth',
+      'Fresh highlights',
+      'Someone is mowing the lawns',
+      'One person tries a bicycle',
     ),
   },
 };

@@ -22,9 +22,9 @@ export const RESPAWN_LOUNGE: Community = {
       ['My team', 25],
       ['The sun, the chair, a sleeve, how I was raised', 45],
     ),
-    'There goes my free hour': createProgressAnimation(
-      ['🎮', 'Installing update…'],
-      ['🙃', 'Done! The update needs an update'],
+    'Same time next week': createProgressAnimation(
+      ['🎮', 'One free hour. Installing update…'],
+      ['🙃', 'Not enough space. Need 3 more MB'],
     ),
     'He carried us for three seasons': createChat(
       ['🎧', 'Our squad leader'],
@@ -50,10 +50,10 @@ export const RESPAWN_LOUNGE: Community = {
         'Sixty hours in. Just unlocked the good sponge.',
       ],
     ),
-    'Advanced technique': createPoster(
-      'Losing the race',
-      '🏎️',
-      'time to lean my actual body',
+    'The carrots missed their quarterly target': createPoster(
+      'It’s a cosy farming game',
+      '🥕',
+      'so why do I have three spreadsheets',
     ),
     'Dawn is also a kind of bedtime': createDefinition(
       'last game',

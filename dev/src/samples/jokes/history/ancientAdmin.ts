@@ -29,8 +29,8 @@ export const ANCIENT_ADMIN: Community = {
       ['🐪', 'Local estate agent'],
     ),
     'Youth of today, 3200 BC': createHeadline(
-      'The Daily Tablet',
-      'Children now staring at tablets all day',
+      'The Daily Clay',
+      'Writing is ruining the young, elders warn',
       '🧱',
       '“In my day we remembered how much barley there was,” says father.',
     ),

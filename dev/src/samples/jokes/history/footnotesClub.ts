@@ -45,11 +45,11 @@ export const FOOTNOTES_CLUB: Community = {
       'A mapmaker in 1540, with half an ocean left to fill and a real talent for sea monsters',
       '🗺️🐙',
     ),
-    'We had other priorities': createBarChart(
-      'How long it took humanity',
-      ['First flight to Moon landing', 3],
-      ['Steam engine to internet', 7],
-      ['Wheel to wheel on a suitcase', 100],
+    'Patent pending': createBarChart(
+      'Credit for the invention',
+      ['Whoever made the wheel', 100],
+      ['Whoever made the second wheel', 12],
+      ['Whoever put a stick between them', 3],
     ),
     'We used to be a proper civilisation': createEscalation(
       ['🪶', '1810: My soul withers each hour that we are parted'],

@@ -42,10 +42,10 @@ export const MEDIEVAL_PROBLEMS: Community = {
       'Life as a Viking',
       ['Glorious battle', 2],
       ['Braiding', 13],
-      ['Rowing behind the same man’s back', 85],
+      ['Rowing, looking at the same neck', 85],
     ),
     'Says it has no soul and gets hands wrong': createHeadline(
-      'The Town Crier',
+      'The Parchment Post',
       'Printing press just a fad, says monk',
       '📖',
       'His full response will be ready in eleven years. The first letter looks stunning.',

@@ -48,7 +48,7 @@ export const WORKS_LOCALLY: Community = {
       'Stops the moment I get someone to look at it',
     ),
     'It knew the whole time': createProgressAnimation(
-      ['🏗️', 'Building for 47 minutes…'],
+      ['🐢', 'Building for 47 minutes…'],
       ['🫠', 'Failed: line 1 has a space at the end'],
     ),
     'It is called data2': createBarChart(

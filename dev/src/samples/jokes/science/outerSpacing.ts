@@ -29,9 +29,9 @@ export const OUTER_SPACING: Community = {
       '4 billion years. do you need anything',
       'Not milk.',
     ),
-    'It’s called cosmology': createPoster(
+    'Cosmologists have no comment': createPoster(
       'The universe keeps expanding',
-      '🌌',
+      '🪐',
       'and there is still nowhere to park',
     ),
     'First contact': createHeadline(
@@ -40,12 +40,11 @@ export const OUTER_SPACING: Community = {
       '👽',
       '“Then it had been 50 years and it felt weird,” says spokesbeing.',
     ),
-    'Relativity, confirmed': createBarChart(
-      'Length of one minute',
-      ['After pressing snooze', 4],
-      ['On Earth, at rest', 20],
-      ['Near a black hole', 62],
-      ['Last one on the washing machine', 100],
+    'Dinner for nine again': createBarChart(
+      'Uncertainty in modern physics',
+      ['Mass of the Sun', 3],
+      ['Age of the universe', 9],
+      ['How much spaghetti is one portion', 100],
     ),
     'The weekend is three years off': createSign(
       'Welcome to Venus',

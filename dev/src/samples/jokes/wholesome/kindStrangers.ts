@@ -37,8 +37,8 @@ export const KIND_STRANGERS: Community = {
     ),
     'He calls me “champ”': createComparison(
       [
-        'How he looks',
-        '🦍',
+        'Scariest man at the gym',
+        '🏋️',
         '140 kilos. Skull tattoo. Could lift the building.',
       ],
       [
