@@ -8,7 +8,7 @@ CREATE TABLE follows (
   CHECK (follower_id <> followee_id)
 );
 
-CREATE INDEX ON follows (follower_id, sequence);
+CREATE INDEX ON follows (follower_id, state, sequence);
 CREATE INDEX ON follows (followee_id, state, sequence);
 
 -- One row in each direction while both follows are accepted. Removing either
@@ -37,6 +37,7 @@ CREATE TABLE blocks (
   CHECK (blocker_id <> blocked_id)
 );
 
+CREATE INDEX ON blocks (blocker_id, sequence);
 CREATE INDEX ON blocks (blocked_id);
 
 CREATE TABLE mutes (
@@ -46,6 +47,11 @@ CREATE TABLE mutes (
   -- A value of memes.creator_key or memes.community_key.
   key text NOT NULL,
   name text NOT NULL,
+  -- Set when the muted creator is a Kikir user.
+  uploader_id uuid REFERENCES users ON DELETE CASCADE,
   sequence bigint NOT NULL DEFAULT nextval('event_sequence'),
   UNIQUE (user_id, kind, key)
 );
+
+CREATE INDEX ON mutes (user_id, sequence);
+CREATE INDEX ON mutes (uploader_id) WHERE uploader_id IS NOT NULL;

@@ -1,5 +1,6 @@
 import type { ParsedInput, User } from '@kikir/common';
 import type { Database } from '../../db/database';
+import { acceptAllFollowRequests } from '../friends/followRequests';
 import { getAccount } from './users';
 
 /** Updates the fields that `changes` contains. */
@@ -28,6 +29,9 @@ export function updatePreferences(
         pushToken,
       ],
     );
+    if (isPrivate === false) {
+      await acceptAllFollowRequests(transaction, userId);
+    }
     return getAccount(transaction, userId);
   });
 }
