@@ -2,13 +2,21 @@ import type { Express } from 'express';
 import type { ServerContext } from '../context';
 import { registerAccountRoutes } from './account';
 import { registerAuthRoutes } from './auth';
+import { registerDeletionRoutes } from './deletion';
+import { registerFriendRoutes } from './friends';
+import { registerModerationRoutes } from './moderation';
 import { createApiRouter } from './router';
+import { registerSafetyRoutes } from './safety';
 import { registerStatusRoutes } from './status';
 
 export function registerRoutes(app: Express, context: ServerContext): void {
   const router = createApiRouter(app, context);
   // Express matches routes in order, so the most frequent come first.
   registerAccountRoutes(router, context);
+  registerFriendRoutes(router, context);
+  registerSafetyRoutes(router, context);
   registerAuthRoutes(router, context);
   registerStatusRoutes(router, context);
+  registerModerationRoutes(router, context);
+  registerDeletionRoutes(router, context);
 }
