@@ -5,10 +5,12 @@ import { runReactNativeScript, type Platform } from './tools.mts';
 /** An allowlist, so that dev/, e2e/, bench/, tests and any new directory are refused. */
 const SHIPPED_PATH_PREFIXES = [
   'common/src/',
+  'common/node_modules/',
   'mobile/src/',
   'mobile/assets/',
   'mobile/index.js',
   'mobile/app.json',
+  'mobile/node_modules/',
   'node_modules/',
 ].map(prefix => path.normalize(prefix));
 
