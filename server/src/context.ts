@@ -2,27 +2,37 @@ import { createDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
 import { createRealtime, type Realtime } from './realtime/realtime';
+import { readSourcesFile } from './services/ingest/sourcesFile';
 import { createMailer, type Mailer } from './services/mailer';
+import { prepareMediaDirectory } from './services/media/imageFiles';
+import {
+  createHashIndex,
+  type HashIndex,
+} from './services/memes/reposts/hashIndex';
 import { createRateLimiter, type RateLimiter } from './services/rateLimiter';
 
 /** The long-lived objects that routes, jobs and services share within one process. */
 export interface ServerContext extends ServerDependencies {
   database: Database;
+  hashIndex: HashIndex;
   mailer: Mailer;
   rateLimiter: RateLimiter;
   realtime: Realtime;
 }
 
-/** Migrates the database, then opens the connections. */
+/** Validates the configured paths, migrates the database, then opens the connections. */
 export async function openContext(
   dependencies: ServerDependencies,
 ): Promise<ServerContext> {
   const { settings, logger } = dependencies;
+  await readSourcesFile(settings.sourcesFile);
+  await prepareMediaDirectory(settings.mediaDirectory);
   await migrateDatabase(settings.databaseUrl, logger);
   const database = createDatabase(settings, logger);
   return {
     ...dependencies,
     database,
+    hashIndex: createHashIndex(database),
     mailer: createMailer(settings),
     rateLimiter: createRateLimiter(database, settings),
     realtime: createRealtime(database, logger),

@@ -1,5 +1,10 @@
 import type { RequestHandler } from 'express';
 import { createLogger, type Logger } from './logger';
+import { PUBLIC_BLUESKY_URL } from './services/ingest/bluesky/blueskyClient';
+import {
+  createHttpClient,
+  type HttpClient,
+} from './services/ingest/httpClient';
 import { loadEnvironment, parseSettings, type Settings } from './settings';
 
 export interface PushNotification {
@@ -12,8 +17,14 @@ export interface PushSender {
   send(pushToken: string, notification: PushNotification): Promise<void>;
 }
 
+/** How the server reaches Lemmy, Bluesky and their image hosts. */
+export interface SourceAccess {
+  httpClient: HttpClient;
+  blueskyUrl: string;
+}
+
 /** Everything that an entry point passes to the server. */
-export interface ServerDependencies {
+export interface ServerDependencies extends SourceAccess {
   settings: Settings;
   logger: Logger;
   /** Absent until a push vendor is chosen. */
@@ -22,7 +33,18 @@ export interface ServerDependencies {
   middleware?: RequestHandler[];
 }
 
+export function createPublicSourceAccess(settings: Settings): SourceAccess {
+  return {
+    httpClient: createHttpClient(settings),
+    blueskyUrl: PUBLIC_BLUESKY_URL,
+  };
+}
+
 export function createProductionDependencies(): ServerDependencies {
   const settings = parseSettings(loadEnvironment());
-  return { settings, logger: createLogger(settings.logLevel) };
+  return {
+    settings,
+    logger: createLogger(settings.logLevel),
+    ...createPublicSourceAccess(settings),
+  };
 }

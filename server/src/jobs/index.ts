@@ -1,3 +1,5 @@
+import { ingestJob } from './ingest';
 import type { Job } from './job';
+import { recheckJob } from './recheck';
 
-export const JOBS: readonly Job[] = [];
+export const JOBS: readonly Job[] = [ingestJob, recheckJob];

@@ -4,6 +4,8 @@ import { registerAccountRoutes } from './account';
 import { registerAuthRoutes } from './auth';
 import { registerDeletionRoutes } from './deletion';
 import { registerFriendRoutes } from './friends';
+import { registerMediaRoutes } from './media';
+import { registerMemeRoutes } from './memes';
 import { registerModerationRoutes } from './moderation';
 import { createApiRouter } from './router';
 import { registerSafetyRoutes } from './safety';
@@ -12,9 +14,11 @@ import { registerStatusRoutes } from './status';
 export function registerRoutes(app: Express, context: ServerContext): void {
   const router = createApiRouter(app, context);
   // Express matches routes in order, so the most frequent come first.
+  registerMediaRoutes(app, context);
   registerAccountRoutes(router, context);
   registerFriendRoutes(router, context);
   registerSafetyRoutes(router, context);
+  registerMemeRoutes(router, context);
   registerAuthRoutes(router, context);
   registerStatusRoutes(router, context);
   registerModerationRoutes(router, context);
