@@ -5,7 +5,7 @@ const manifest = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/admin.ts'],
+  entryPoints: ['src/main.ts', 'src/admin.ts', 'src/trainer.ts'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 /** `relativePath` must be valid from both src/ and the bundled dist/. */
@@ -6,4 +7,7 @@ function resolveAsset(relativePath: string): string {
 }
 
 export const MIGRATIONS_DIRECTORY = resolveAsset('./db/migrations');
+export const TRAINER_ENTRY_FILE = resolveAsset(
+  `./trainer${path.extname(import.meta.url)}`,
+);
 export const DEFAULT_SOURCES_FILE = resolveAsset('../sources.json');

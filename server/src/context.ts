@@ -3,6 +3,10 @@ import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
 import { createRealtime, type Realtime } from './realtime/realtime';
 import { readSourcesFile } from './services/ingest/sourcesFile';
+import {
+  type CatalogReplica,
+  createCatalogReplica,
+} from './services/deck/catalog/catalogReplica';
 import { createMailer, type Mailer } from './services/mailer';
 import { prepareMediaDirectory } from './services/media/imageFiles';
 import {
@@ -10,11 +14,17 @@ import {
   type HashIndex,
 } from './services/memes/reposts/hashIndex';
 import { createRateLimiter, type RateLimiter } from './services/rateLimiter';
+import {
+  createSwipeHistoryCache,
+  type SwipeHistoryCache,
+} from './services/swipes/swipeHistoryCache';
 
 /** The long-lived objects that routes, jobs and services share within one process. */
 export interface ServerContext extends ServerDependencies {
   database: Database;
   hashIndex: HashIndex;
+  catalogReplica: CatalogReplica;
+  swipeHistories: SwipeHistoryCache;
   mailer: Mailer;
   rateLimiter: RateLimiter;
   realtime: Realtime;
@@ -33,6 +43,8 @@ export async function openContext(
     ...dependencies,
     database,
     hashIndex: createHashIndex(database),
+    catalogReplica: createCatalogReplica(database, logger),
+    swipeHistories: createSwipeHistoryCache(database),
     mailer: createMailer(settings),
     rateLimiter: createRateLimiter(database, settings),
     realtime: createRealtime(database, logger),

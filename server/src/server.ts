@@ -55,6 +55,8 @@ export async function startServer(
   dependencies: ServerDependencies,
 ): Promise<RunningServer> {
   const context = await openContext(dependencies);
+  // Loading a large catalog takes seconds, which no request should wait for.
+  await context.catalogReplica.getCurrent();
   const httpServer = http.createServer(HTTP_TIMEOUTS_MS, createApp(context));
   context.realtime.attach(httpServer);
   await bindServer(httpServer, context.settings);

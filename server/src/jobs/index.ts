@@ -1,5 +1,6 @@
 import { ingestJob } from './ingest';
 import type { Job } from './job';
 import { recheckJob } from './recheck';
+import { trainJob } from './train';
 
-export const JOBS: readonly Job[] = [ingestJob, recheckJob];
+export const JOBS: readonly Job[] = [ingestJob, recheckJob, trainJob];

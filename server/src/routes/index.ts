@@ -2,6 +2,7 @@ import type { Express } from 'express';
 import type { ServerContext } from '../context';
 import { registerAccountRoutes } from './account';
 import { registerAuthRoutes } from './auth';
+import { registerDeckRoutes } from './deck';
 import { registerDeletionRoutes } from './deletion';
 import { registerFriendRoutes } from './friends';
 import { registerMediaRoutes } from './media';
@@ -15,6 +16,7 @@ export function registerRoutes(app: Express, context: ServerContext): void {
   const router = createApiRouter(app, context);
   // Express matches routes in order, so the most frequent come first.
   registerMediaRoutes(app, context);
+  registerDeckRoutes(router, context);
   registerAccountRoutes(router, context);
   registerFriendRoutes(router, context);
   registerSafetyRoutes(router, context);

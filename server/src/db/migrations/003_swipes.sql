@@ -7,9 +7,37 @@ CREATE TABLE swipes (
   is_exploration boolean NOT NULL,
   at timestamptz NOT NULL,
   sequence bigint NOT NULL DEFAULT nextval('event_sequence'),
+  -- The swipe's effects, which undo reverts exactly.
+  residual numeric(7, 4) NOT NULL DEFAULT 0,
+  weight_before smallint,
+  weight_after smallint,
   PRIMARY KEY (user_id, meme_id),
   UNIQUE (user_id, id)
 );
 
 CREATE INDEX ON swipes (user_id, sequence);
+CREATE INDEX swipes_laughs ON swipes (user_id, sequence) WHERE verdict = 'laugh';
 CREATE INDEX ON swipes (meme_id);
+
+-- Tombstones, so that replaying an undone swipe changes nothing.
+CREATE TABLE undone_swipes (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id uuid NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+
+-- The local dates from which the streak is derived.
+CREATE TABLE swipe_dates (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  local_date date NOT NULL,
+  PRIMARY KEY (user_id, local_date)
+);
+
+-- Counters, because a swipe's row is deleted with its meme.
+ALTER TABLE category_weights
+  ADD swipe_count integer NOT NULL DEFAULT 0,
+  ADD laugh_count integer NOT NULL DEFAULT 0,
+  ADD CHECK (laugh_count BETWEEN 0 AND swipe_count);
+
+-- The sum of swipes.residual.
+ALTER TABLE memes ADD residual_sum numeric(16, 4) NOT NULL DEFAULT 0;

@@ -1,0 +1,144 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { Category } from '@kikir/common';
+import type { MemeFeatures, RatedMeme } from '../../taste/model';
+import { QualityEstimator } from '../../taste/qualityEstimator';
+import { MemeTable } from './memeTable';
+
+/** The live memes that share a category, a community and an audience language. */
+export interface Partition {
+  category: Category;
+  communityHash: number;
+  isTurkish: boolean;
+  /** By descending quality, as estimated when each meme last changed. */
+  ordinals: number[];
+}
+
+interface Community {
+  estimator: QualityEstimator;
+  partitions: Partition[];
+}
+
+/** The features of every live meme, ranked by quality. */
+export class Catalog {
+  private readonly table = new MemeTable();
+  private readonly communities = new Map<number, Community>();
+  private readonly partitions: Partition[] = [];
+
+  private constructor(readonly meanLaughRate: number) {}
+
+  static async fromPages(
+    pages: AsyncIterable<MemeFeatures[]> | Iterable<MemeFeatures[]>,
+    meanLaughRate: number,
+  ): Promise<Catalog> {
+    const catalog = new Catalog(meanLaughRate);
+    for await (const page of pages) {
+      for (const meme of page) {
+        catalog.storeMeme(meme);
+        catalog.ensurePartition(meme).ordinals.push(meme.ordinal);
+      }
+    }
+    for (const partition of catalog.partitions) {
+      catalog.sortPartition(partition);
+      await yieldToEventLoop();
+    }
+    return catalog;
+  }
+
+  /** Returns undefined unless the meme is live. */
+  findMeme(ordinal: number): RatedMeme | undefined {
+    const meme = this.table.get(ordinal);
+    if (meme) {
+      meme.quality = this.ensureCommunity(meme).estimator.estimateQuality(meme);
+    }
+    return meme;
+  }
+
+  getMeme(ordinal: number): RatedMeme {
+    const meme = this.findMeme(ordinal);
+    if (!meme) {
+      throw new Error(`The catalog has no meme with ordinal ${ordinal}`);
+    }
+    return meme;
+  }
+
+  getPrior(meme: MemeFeatures): number {
+    return this.ensureCommunity(meme).estimator.estimatePrior(meme);
+  }
+
+  listPartitions(category: Category): Partition[] {
+    return this.partitions.filter(partition => partition.category === category);
+  }
+
+  upsertMeme(meme: MemeFeatures): void {
+    this.removeMeme(meme.ordinal);
+    this.storeMeme(meme);
+    const { ordinals } = this.ensurePartition(meme);
+    const { quality } = this.getMeme(meme.ordinal);
+    ordinals.splice(this.findRank(ordinals, quality), 0, meme.ordinal);
+  }
+
+  removeMeme(ordinal: number): void {
+    const meme = this.table.get(ordinal);
+    if (meme) {
+      const { ordinals } = this.ensurePartition(meme);
+      ordinals.splice(ordinals.indexOf(ordinal), 1);
+      this.ensureCommunity(meme).estimator.removeMeme(meme);
+      this.table.delete(ordinal);
+    }
+  }
+
+  private storeMeme(meme: MemeFeatures): void {
+    this.table.set(meme);
+    this.ensureCommunity(meme).estimator.addMeme(meme);
+  }
+
+  /** Among memes of equal quality, the newest comes first. */
+  private sortPartition(partition: Partition): void {
+    const { ordinals } = partition;
+    const qualities = ordinals.map(ordinal => this.getMeme(ordinal).quality);
+    partition.ordinals = [...ordinals.keys()]
+      .sort(
+        (first, second) =>
+          qualities[second]! - qualities[first]! || second - first,
+      )
+      .map(index => ordinals[index]!);
+  }
+
+  /** Returns, by binary search, the first index whose meme has at most `quality`. */
+  private findRank(ordinals: readonly number[], quality: number): number {
+    let low = 0;
+    let high = ordinals.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if (this.getMeme(ordinals[middle]!).quality > quality) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  }
+
+  private ensureCommunity({ communityHash }: MemeFeatures): Community {
+    let community = this.communities.get(communityHash);
+    if (!community) {
+      community = { estimator: new QualityEstimator(), partitions: [] };
+      this.communities.set(communityHash, community);
+    }
+    return community;
+  }
+
+  private ensurePartition(meme: MemeFeatures): Partition {
+    const { category, communityHash, isTurkish } = meme;
+    const { partitions } = this.ensureCommunity(meme);
+    let partition = partitions.find(
+      other => other.category === category && other.isTurkish === isTurkish,
+    );
+    if (!partition) {
+      partition = { category, communityHash, isTurkish, ordinals: [] };
+      partitions.push(partition);
+      this.partitions.push(partition);
+    }
+    return partition;
+  }
+}

@@ -1,0 +1,83 @@
+import pLimit from 'p-limit';
+import type { Queryable } from '../../../db/database';
+import type { Logger } from '../../../logger';
+import type { Catalog } from './catalog';
+import {
+  findChanges,
+  loadCatalog,
+  refreshMemes,
+  type VersionedCatalog,
+} from './catalogQueries';
+
+/** This process's copy of the catalog. */
+export interface CatalogReplica {
+  /** Returns a catalog that reflects every change of `memes` committed before the call. */
+  getCurrent(): Promise<Catalog>;
+  /** Returns a catalog that is at most MAX_STALENESS_MS old, usually without a query. */
+  getRecent(): Promise<Catalog>;
+}
+
+/** With this many changed memes, loading anew is faster than applying each change. */
+const RELOAD_CHANGE_COUNT = 50_000;
+const MAX_STALENESS_MS = 1000;
+
+export function createCatalogReplica(
+  database: Queryable,
+  logger: Logger,
+): CatalogReplica {
+  const runSerially = pLimit(1);
+  let replica: VersionedCatalog | undefined;
+  let queuedSynchronization: Promise<Catalog> | undefined;
+  let synchronizedAt = -Infinity;
+  let isReloading = false;
+
+  /** Requests keep using the previous model until the new one is complete. */
+  async function reloadInBackground(): Promise<void> {
+    isReloading = true;
+    try {
+      replica = await loadCatalog(database);
+    } catch (err) {
+      logger.warn({ err }, 'catalog reload failed');
+    } finally {
+      isReloading = false;
+    }
+  }
+
+  async function synchronizeCatalog(): Promise<Catalog> {
+    replica ??= await loadCatalog(database);
+    const current = replica;
+    const changes = await findChanges(
+      database,
+      current.snapshot,
+      RELOAD_CHANGE_COUNT,
+    );
+    if (changes.ordinals.length === RELOAD_CHANGE_COUNT) {
+      replica = await loadCatalog(database);
+      return replica.catalog;
+    }
+    await refreshMemes(database, current.catalog, changes.ordinals);
+    current.snapshot = changes.snapshot;
+    synchronizedAt = performance.now();
+    if (changes.modelVersion !== replica.modelVersion && !isReloading) {
+      void reloadInBackground();
+    }
+    return current.catalog;
+  }
+
+  function getCurrent(): Promise<Catalog> {
+    // A synchronization under way may predate the caller's last write, so callers share the next one.
+    queuedSynchronization ??= runSerially(() => {
+      queuedSynchronization = undefined;
+      return synchronizeCatalog();
+    });
+    return queuedSynchronization;
+  }
+
+  return {
+    getCurrent,
+    getRecent: async () =>
+      replica && performance.now() - synchronizedAt < MAX_STALENESS_MS
+        ? replica.catalog
+        : getCurrent(),
+  };
+}

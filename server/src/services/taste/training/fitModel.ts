@@ -1,0 +1,162 @@
+import type { Category } from '@kikir/common';
+import type { Catalog } from '../../deck/catalog/catalog';
+import { DEFAULT_MEAN_LAUGH_RATE, STYLE_LENGTH, VARIANCE } from '../model';
+import { PRIOR_SWIPE_COUNT } from '../qualityEstimator';
+import { type Posterior, RidgeRegression } from '../ridgeRegression';
+import { USER_INTERCEPT_INDEXES, USER_PRIOR_VARIANCES } from '../userTerms';
+
+export interface TrainingSwipe {
+  ordinal: number;
+  isLaugh: boolean;
+  /** What the swipe added to the meme's residual sum when it was stored. */
+  residual: number;
+}
+
+interface TrainingMeme {
+  category: Category;
+  prior: number;
+}
+
+export interface TrainedMeme {
+  ordinal: number;
+  /** Adding this to the meme's residual sum yields the fitted quality. */
+  residualCorrection: number;
+  style: number[];
+}
+
+export interface TrainedModel {
+  meanLaughRate: number;
+  memes: TrainedMeme[];
+}
+
+interface MemeFit extends TrainingMeme {
+  swipeCount: number;
+  storedResidualSum: number;
+  /** Over the style vector, then quality minus prior. */
+  posterior: Posterior;
+  /** Collects the observations for the next posterior. */
+  regression: RidgeRegression;
+}
+
+type SwipesByUser = readonly (readonly TrainingSwipe[])[];
+
+const SWEEP_COUNT = 20;
+/** The number of swipes that weigh as much as DEFAULT_MEAN_LAUGH_RATE. */
+const MEAN_PRIOR_SWIPE_COUNT = 100;
+const QUALITY_INDEX = STYLE_LENGTH;
+const MEME_INTERCEPT_INDEXES = [QUALITY_INDEX];
+const MEME_PRIOR_VARIANCES = [
+  ...Array<number>(STYLE_LENGTH).fill(VARIANCE.style),
+  VARIANCE.quality,
+];
+
+function estimateMeanLaughRate(swipesByUser: SwipesByUser): number {
+  const swipes = swipesByUser.flat();
+  const laughCount = swipes.filter(swipe => swipe.isLaugh).length;
+  return (
+    (laughCount + MEAN_PRIOR_SWIPE_COUNT * DEFAULT_MEAN_LAUGH_RATE) /
+    (swipes.length + MEAN_PRIOR_SWIPE_COUNT)
+  );
+}
+
+function createMemeFit(
+  { category, prior }: TrainingMeme,
+  random: () => number,
+): MemeFit {
+  const regression = new RidgeRegression(MEME_PRIOR_VARIANCES);
+  const posterior = regression.computePosterior();
+  // All-zero styles are a fixed point of the updates, so they start from noise.
+  for (let index = 0; index < STYLE_LENGTH; index++) {
+    posterior.mean[index] = (2 * random() - 1) * Math.sqrt(VARIANCE.style);
+  }
+  return {
+    category,
+    prior,
+    swipeCount: 0,
+    storedResidualSum: 0,
+    posterior,
+    regression,
+  };
+}
+
+/** Fits one user to the memes' posteriors, and adds the user's swipes to the memes' regressions. */
+function addUserSwipes(
+  swipes: readonly TrainingSwipe[],
+  fits: ReadonlyMap<number, MemeFit>,
+  meanLaughRate: number,
+): void {
+  const observations = swipes.map(({ ordinal, isLaugh }) => {
+    const fit = fits.get(ordinal)!;
+    const target = Number(isLaugh) - meanLaughRate - fit.prior;
+    return { fit, userIndexes: USER_INTERCEPT_INDEXES[fit.category], target };
+  });
+  const regression = new RidgeRegression(USER_PRIOR_VARIANCES);
+  for (const { fit, userIndexes, target } of observations) {
+    regression.addUncertainObservation(
+      fit.posterior,
+      MEME_INTERCEPT_INDEXES,
+      userIndexes,
+      target,
+    );
+  }
+  const user = regression.computePosterior();
+  for (const { fit, userIndexes, target } of observations) {
+    fit.regression.addUncertainObservation(
+      user,
+      userIndexes,
+      MEME_INTERCEPT_INDEXES,
+      target,
+    );
+  }
+}
+
+function toTrainedMeme(ordinal: number, fit: MemeFit): TrainedMeme {
+  const { prior, swipeCount, storedResidualSum, posterior } = fit;
+  const quality = prior + posterior.mean[QUALITY_INDEX]!;
+  // The inverse of QualityEstimator.estimateQuality.
+  const residualSum =
+    quality * (PRIOR_SWIPE_COUNT + swipeCount) - PRIOR_SWIPE_COUNT * prior;
+  return {
+    ordinal,
+    residualCorrection: residualSum - storedResidualSum,
+    // An unused dimension decays below the range of PostgreSQL's real, which rounding turns into 0.
+    style: Array.from(posterior.mean.subarray(0, STYLE_LENGTH), Math.fround),
+  };
+}
+
+/** Fits the quality and style of every swiped meme by variational alternating least squares. */
+export function fitModel(
+  allSwipesByUser: SwipesByUser,
+  catalog: Catalog,
+  random: () => number,
+): TrainedModel {
+  const swipesByUser = allSwipesByUser.map(swipes =>
+    swipes.filter(({ ordinal }) => catalog.findMeme(ordinal)),
+  );
+  const getMeme = (ordinal: number): TrainingMeme => {
+    const meme = catalog.getMeme(ordinal);
+    return { category: meme.category, prior: catalog.getPrior(meme) };
+  };
+  const meanLaughRate = estimateMeanLaughRate(swipesByUser);
+  const fits = new Map<number, MemeFit>();
+  for (const { ordinal, residual } of swipesByUser.flat()) {
+    const fit = fits.get(ordinal) ?? createMemeFit(getMeme(ordinal), random);
+    fit.swipeCount += 1;
+    fit.storedResidualSum += residual;
+    fits.set(ordinal, fit);
+  }
+
+  for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
+    for (const swipes of swipesByUser) {
+      addUserSwipes(swipes, fits, meanLaughRate);
+    }
+    for (const fit of fits.values()) {
+      fit.posterior = fit.regression.computePosterior();
+      fit.regression = new RidgeRegression(MEME_PRIOR_VARIANCES);
+    }
+  }
+  return {
+    meanLaughRate,
+    memes: Array.from(fits, ([ordinal, fit]) => toTrainedMeme(ordinal, fit)),
+  };
+}
