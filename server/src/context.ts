@@ -1,7 +1,7 @@
 import { createDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import type { ServerDependencies } from './dependencies';
-import { createRealtime, type Realtime } from './realtime/realtime';
+import { openRealtime, type Realtime } from './realtime/realtime';
 import { readSourcesFile } from './services/ingest/sourcesFile';
 import {
   type CatalogReplica,
@@ -47,7 +47,7 @@ export async function openContext(
     swipeHistories: createSwipeHistoryCache(database),
     mailer: createMailer(settings),
     rateLimiter: createRateLimiter(database, settings),
-    realtime: createRealtime(database, logger),
+    realtime: await openRealtime(database, dependencies),
   };
 }
 
