@@ -25,6 +25,8 @@ export interface UnreadEvent {
   threadId: string;
   unread: number;
   unreadTotal: number;
+  /** Grows with each change to the account's counts. Events can arrive out of order; a lower revision is outdated. */
+  revision: number;
 }
 
 /** The socket.io events. Only the server emits. */

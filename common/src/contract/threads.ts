@@ -28,6 +28,7 @@ export const threadSchema = z.strictObject({
 export type Thread = z.infer<typeof threadSchema>;
 
 export const threadRoutes = {
+  /** Ordered by `preview.at`, newest first. */
   listThreads: {
     method: 'get',
     path: '/threads',

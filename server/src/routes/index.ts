@@ -7,16 +7,22 @@ import { registerDeletionRoutes } from './deletion';
 import { registerFriendRoutes } from './friends';
 import { registerMediaRoutes } from './media';
 import { registerMemeRoutes } from './memes';
+import { registerLaughRoutes } from './laughs';
+import { registerMessageRoutes } from './messages';
 import { registerModerationRoutes } from './moderation';
 import { createApiRouter } from './router';
 import { registerSafetyRoutes } from './safety';
 import { registerStatusRoutes } from './status';
+import { registerThreadRoutes } from './threads';
 
 export function registerRoutes(app: Express, context: ServerContext): void {
   const router = createApiRouter(app, context);
   // Express matches routes in order, so the most frequent come first.
   registerMediaRoutes(app, context);
   registerDeckRoutes(router, context);
+  registerLaughRoutes(router, context);
+  registerMessageRoutes(router, context);
+  registerThreadRoutes(router, context);
   registerAccountRoutes(router, context);
   registerFriendRoutes(router, context);
   registerSafetyRoutes(router, context);

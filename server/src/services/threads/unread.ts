@@ -1,0 +1,74 @@
+import type { UnreadEvent } from '@kikir/common';
+import type { ServerContext } from '../../context';
+import type { Queryable } from '../../db/database';
+
+/**
+ * The unread threads of user $1. It hides what VISIBLE_THREADS hides, but by
+ * anti-joins, so that a total over many threads reads no peer's row.
+ */
+const UNREAD_THREADS = `
+  thread_members member
+  WHERE member.user_id = $1 AND member.unread_count > 0 AND member.peer_id IS NOT NULL
+    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = member.peer_id)
+    AND NOT EXISTS (SELECT FROM users WHERE id = member.peer_id AND status = 'deleting')`;
+
+export async function getUnreadTotal(
+  database: Queryable,
+  userId: string,
+): Promise<number> {
+  const { total } = await database.queryRequiredRow<{ total: number }>(
+    `SELECT coalesce(sum(unread_count), 0) AS total FROM ${UNREAD_THREADS}`,
+    [userId],
+  );
+  return total;
+}
+
+/** Sends the current counts to every device of `userId`. */
+export async function publishUnread(
+  { database, realtime }: ServerContext,
+  userId: string,
+  threadId: string,
+): Promise<void> {
+  const event = await database.queryRequiredRow<UnreadEvent>(
+    `SELECT $2::uuid AS "threadId",
+            coalesce(sum(unread_count) FILTER (WHERE thread_id = $2), 0) AS unread,
+            coalesce(sum(unread_count), 0) AS "unreadTotal",
+            (SELECT revision FROM unread_revisions WHERE user_id = $1) AS revision
+     FROM ${UNREAD_THREADS}`,
+    [userId, threadId],
+  );
+  realtime.emitToUsers([userId], 'thread.unread', event);
+}
+
+/** Call after `userId` has blocked or unblocked `peerId`. */
+export async function publishUnreadForPair(
+  context: ServerContext,
+  userId: string,
+  peerId: string,
+): Promise<void> {
+  const member = await context.database.queryRow<{ thread_id: string }>(
+    `SELECT thread_id FROM thread_members
+     WHERE user_id = $1 AND peer_id = $2 AND unread_count > 0`,
+    [userId, peerId],
+  );
+  if (member) {
+    await publishUnread(context, userId, member.thread_id);
+  }
+}
+
+/** Call after the status of `userId` has become `deleting`. */
+export async function publishUnreadToPeers(
+  context: ServerContext,
+  userId: string,
+): Promise<void> {
+  const members = await context.database.queryRows<{
+    user_id: string;
+    thread_id: string;
+  }>(
+    'SELECT user_id, thread_id FROM thread_members WHERE peer_id = $1 AND unread_count > 0',
+    [userId],
+  );
+  for (const member of members) {
+    await publishUnread(context, member.user_id, member.thread_id);
+  }
+}
