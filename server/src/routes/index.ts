@@ -10,6 +10,7 @@ import { registerMemeRoutes } from './memes';
 import { registerLaughRoutes } from './laughs';
 import { registerMessageRoutes } from './messages';
 import { registerModerationRoutes } from './moderation';
+import { registerPageRoutes } from './pages';
 import { createApiRouter } from './router';
 import { registerSafetyRoutes } from './safety';
 import { registerStatusRoutes } from './status';
@@ -31,4 +32,5 @@ export function registerRoutes(app: Express, context: ServerContext): void {
   registerStatusRoutes(router, context);
   registerModerationRoutes(router, context);
   registerDeletionRoutes(router, context);
+  registerPageRoutes(app, context);
 }
