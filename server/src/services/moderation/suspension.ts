@@ -3,8 +3,7 @@ import type { ServerContext } from '../../context';
 import type { Database, Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import { createUserNotFoundError } from '../friends/profiles';
-import { runWithAutoHide } from '../safety/autoHide';
-import { deactivateAccount } from './deactivation';
+import { deactivateAccount, reactivateAccount } from './deactivation';
 import { runStaffCommand } from './staffCommand';
 
 type AccountRow = Pick<User, 'role' | 'status'>;
@@ -22,26 +21,6 @@ async function lockAccount(
     throw createUserNotFoundError(userId);
   }
   return account;
-}
-
-/** The suspension resolved the uploads' reports without a review, so they return to the queue. */
-async function restoreUploads(
-  transaction: Queryable,
-  userId: string,
-): Promise<void> {
-  const uploads = await transaction.queryRows<{ id: string }>(
-    'UPDATE memes SET is_uploader_inactive = false WHERE uploader_id = $1 RETURNING id',
-    [userId],
-  );
-  const uploadIds = uploads.map(upload => upload.id);
-  await runWithAutoHide(transaction, uploadIds, () =>
-    transaction.execute(
-      `UPDATE reports SET state = 'open' FROM memes
-       WHERE memes.id = target_meme_id AND uploader_id = $1
-         AND state = 'actioned' AND NOT is_hidden_by_staff`,
-      [userId],
-    ),
-  );
 }
 
 export async function suspendUser(
@@ -79,11 +58,7 @@ export function unsuspendUser(
       if (status === 'active') {
         return false;
       }
-      await transaction.execute(
-        `UPDATE users SET status = 'active' WHERE id = $1`,
-        [userId],
-      );
-      await restoreUploads(transaction, userId);
+      await reactivateAccount(transaction, userId);
       return true;
     },
   );
