@@ -1,6 +1,12 @@
 import { ingestJob } from './ingest';
 import type { Job } from './job';
 import { recheckJob } from './recheck';
+import { soulmatesJob } from './soulmates';
 import { trainJob } from './train';
 
-export const JOBS: readonly Job[] = [ingestJob, recheckJob, trainJob];
+export const JOBS: readonly Job[] = [
+  ingestJob,
+  recheckJob,
+  trainJob,
+  soulmatesJob,
+];
