@@ -45,7 +45,8 @@ export default defineConfig(
     extends: [reactNative],
     languageOptions: { parserOptions: { requireConfigFile: false } },
     rules: {
-      'no-void': ['error', { allowAsStatement: true }],
+      // `void` marks a promise that is deliberately not awaited.
+      'no-void': 'off',
       'react-native/no-color-literals': 'error',
     },
   },
@@ -61,6 +62,11 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/explicit-function-return-type': [
         'error',
         { allowExpressions: true },
@@ -71,6 +77,20 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['{common,mobile}/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: 'Hermes does not implement it.',
+        },
+      ],
+    },
+  },
+  { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
 
   restrictImports('{common,mobile,server}/src/**'),
   restrictImports('mobile/src/{navigation,screens}/**', {

@@ -1,0 +1,36 @@
+import type { Language } from '@kikir/common';
+import { categories } from './translations/categories';
+import { errors } from './translations/errors';
+import { general } from './translations/general';
+import { levels } from './translations/levels';
+import { meme } from './translations/meme';
+import { onboarding } from './translations/onboarding';
+import { signIn } from './translations/signIn';
+
+const SUBJECTS = {
+  categories,
+  errors,
+  general,
+  levels,
+  meme,
+  onboarding,
+  signIn,
+};
+
+type Texts = {
+  [Subject in keyof typeof SUBJECTS]: (typeof SUBJECTS)[Subject]['en'];
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Texts };
+  }
+}
+
+export function getTexts(language: Language): Texts {
+  const entries = Object.entries(SUBJECTS).map(([subject, translations]) => [
+    subject,
+    translations[language],
+  ]);
+  return Object.fromEntries(entries) as Texts;
+}
