@@ -1,3 +1,25 @@
+/** Packages that publish ES modules, JSX or Flow, which Jest must transform. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@notifee',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/../common/test/seedPropertyTests.ts',
+  ],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  ],
+  testTimeout: 30_000,
 };

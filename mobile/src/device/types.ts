@@ -42,8 +42,8 @@ export interface PickedPhoto {
   /** A local URI that React Native's Image can display. */
   uri: string;
   byteCount: number | undefined;
-  /** The value to append to a FormData. */
-  formPart: Blob | { uri: string; name: string; type: string };
+  /** The file, as the platform's FormData accepts it. */
+  formPart: Parameters<FormData['append']>[1];
 }
 
 export type PhotoPickerResult =
