@@ -1,0 +1,13 @@
+import {
+  useLanguageSync,
+  useQueueSync,
+  useTimezoneSync,
+} from '../../hooks/accountSync';
+
+/** Runs the background work of a signed-in account. It renders nothing, so its updates re-render no screen. */
+export function AccountEffects(): null {
+  useLanguageSync();
+  useTimezoneSync();
+  useQueueSync();
+  return null;
+}

@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '../../hooks/api';
+import { SPACING } from '../../theme';
+import { QueryFallback } from './QueryFallback';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+}
+
+/** A list with pull to refresh, further pages on scroll, and its loading, failed, offline and empty states. */
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+}: PagedListProps<Item>): ReactElement {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refreshList(): void {
+    setIsRefreshing(true);
+    void query.refetch().then(() => setIsRefreshing(false));
+  }
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      void query.fetchNextPage();
+    }
+  }
+
+  if (!query.data) {
+    return <QueryFallback query={query} />;
+  }
+  if (query.data.length === 0) {
+    return emptyState;
+  }
+  const nextPageQuery = {
+    error: query.error,
+    fetchStatus: query.fetchStatus,
+    refetch: loadNextPage,
+  };
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={getKey}
+      renderItem={({ item }) => (
+        <View style={styles.item}>{renderItem(item)}</View>
+      )}
+      ListFooterComponent={
+        query.hasNextPage ? <QueryFallback query={nextPageQuery} /> : null
+      }
+      onEndReached={loadNextPage}
+      refreshing={isRefreshing && query.isFetching}
+      onRefresh={refreshList}
+      // Otherwise a new first item appears above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.smallGap },
+  item: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { describeError } from '../../i18n/describeError';
+import { SPACING, useColors } from '../../theme';
+import { EmptyState } from './EmptyState';
+
+interface QueryFallbackProps {
+  query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
+    refetch: () => unknown;
+  };
+}
+
+/** Stands in for data that is not there: loading, offline, or failed with a retry. */
+export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+
+  if (query.fetchStatus === 'paused') {
+    return <EmptyState icon={WifiOff} message={t('general.offlineHint')} />;
+  }
+  if (query.error && query.fetchStatus === 'idle') {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        message={describeError(t, query.error)}
+        action={{ label: t('general.retry'), onPress: () => query.refetch() }}
+      />
+    );
+  }
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.accent}
+      aria-label={t('general.loading')}
+      style={styles.spinner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, padding: SPACING.gutter },
+});

@@ -1,0 +1,76 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { createThemedStyles, RADII, SPACING } from '../../theme';
+import { Title } from './Title';
+
+/** Slides the sheet away. `afterClose` runs once it is gone, when iOS can present another modal. */
+export type CloseSheet = (afterClose?: () => void) => void;
+
+interface SheetProps {
+  title: string;
+  /** Runs when the sheet is gone. The parent then unmounts it. */
+  onClose: () => void;
+  children: (closeSheet: CloseSheet) => ReactNode;
+}
+
+/** A bottom sheet that opens when it mounts. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  const afterCloseRef = useRef<() => void>(undefined);
+
+  useEffect(() => sheetRef.current?.show(), []);
+
+  const closeSheet: CloseSheet = afterClose => {
+    afterCloseRef.current = afterClose;
+    sheetRef.current?.hide();
+  };
+
+  function handleClose(): void {
+    const afterClose = afterCloseRef.current;
+    afterCloseRef.current = undefined;
+    onClose();
+    afterClose?.();
+  }
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      onClose={handleClose}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      defaultOverlayOpacity={0.45}
+      backdropProps={{ role: 'button', 'aria-label': t('general.close') }}
+    >
+      <View style={styles.content}>
+        <Title size="small">{title}</Title>
+        {children(closeSheet)}
+      </View>
+    </ActionSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  sheet: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.page,
+  },
+  indicator: {
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    opacity: 0.4,
+    backgroundColor: colors.quietInk,
+  },
+  content: {
+    flexShrink: 1,
+    gap: SPACING.gap,
+    padding: SPACING.gutter,
+    paddingTop: SPACING.gap,
+  },
+}));
