@@ -1,0 +1,46 @@
+import type { User } from '@kikir/common';
+import type { ReactElement } from 'react';
+import { AccountEffects } from '../components/app/AccountEffects';
+import { QueryFallback, Screen } from '../components/ui';
+import { useMeQuery } from '../hooks/account';
+import { CategoriesScreen } from '../screens/CategoriesScreen';
+import { HandleScreen } from '../screens/HandleScreen';
+import { Stack, STACK_OPTIONS } from './stack';
+import { Tabs } from './Tabs';
+
+/** Returns the next onboarding screen or, after onboarding, all the others. */
+function renderScreens({ handle, categories }: User): ReactElement {
+  if (handle === null) {
+    return <Stack.Screen name="Handle" component={HandleScreen} />;
+  }
+  if (categories.length === 0) {
+    return (
+      <Stack.Screen name="ChooseCategories" component={CategoriesScreen} />
+    );
+  }
+  return (
+    <>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="EditCategories" component={CategoriesScreen} />
+    </>
+  );
+}
+
+export function SignedInStack(): ReactElement {
+  const meQuery = useMeQuery();
+  if (!meQuery.data) {
+    return (
+      <Screen>
+        <QueryFallback query={meQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {renderScreens(meQuery.data)}
+      </Stack.Navigator>
+      <AccountEffects />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { StackParamList } from './types';
+
+export const Stack = createNativeStackNavigator<StackParamList>();
+
+/** Each screen renders its own header. */
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+};

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, Screen } from '../components/ui';
+
+export function MailboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t('general.tabs.mailbox')} />
+    </Screen>
+  );
+}
