@@ -1,0 +1,19 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** Opens the app in `context`, with the stored session of `user` if one is given. */
+export async function openPhonePage(
+  context: BrowserContext,
+  previewUrl: string,
+  user?: { id: string; token: string },
+) {
+  const page = await context.newPage();
+  if (user) {
+    await page.goto(`${previewUrl}/preview/config`);
+    const credentials = JSON.stringify({ userId: user.id, token: user.token });
+    await page.evaluate(
+      `localStorage.setItem('kikir:left:credentials', ${JSON.stringify(credentials)})`,
+    );
+  }
+  await page.goto(`${previewUrl}/phone.html?phone=left`);
+  return page;
+}
