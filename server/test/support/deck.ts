@@ -1,11 +1,10 @@
 import type { Card, Category, Verdict } from '@kikir/common';
 import { beforeEach } from 'vitest';
 import { setUpTestServer } from './setUpTestServer';
+import { VISIBLE_CARD_COUNT } from './simulation';
 import { swipeMemes } from './swipes';
 import type { TestServer } from './testServer';
 import { createUser, type TestUser } from './users';
-
-const VISIBLE_CARD_COUNT = 2;
 
 /** Starts a server on which each test begins without memes. */
 export async function setUpDeckServer() {

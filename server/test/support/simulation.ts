@@ -1,0 +1,118 @@
+// Deals and swipes without a database, for tests and benchmarks that need thousands of users.
+import {
+  applyVerdict,
+  CATEGORIES,
+  type Category,
+  getInitialWeight,
+} from '@kikir/common';
+import type { DeckState } from '../../src/services/deck/candidates';
+import { Catalog } from '../../src/services/deck/catalog/catalog';
+import {
+  concatHistories,
+  EMPTY_HISTORY,
+} from '../../src/services/swipes/swipeHistory';
+import {
+  DEFAULT_MEAN_LAUGH_RATE,
+  type MemeFeatures,
+  type RatedMeme,
+} from '../../src/services/taste/model';
+
+export interface SessionOptions<Card> {
+  cardCount: number;
+  refetchInterval?: number;
+  fetchDeck(this: void, state: DeckState, limit: number): Card[];
+  isLaugh(this: void, meme: RatedMeme): boolean;
+}
+
+const DECK_SIZE = 20;
+export const VISIBLE_CARD_COUNT = 2;
+
+/** Builds a catalog in which each meme's ordinal is its index. By default every meme has its own creator. */
+export function buildCatalog(
+  memes: readonly Partial<MemeFeatures>[],
+  meanLaughRate = DEFAULT_MEAN_LAUGH_RATE,
+) {
+  const page = memes.map((meme, ordinal): MemeFeatures => ({
+    category: 'science',
+    communityHash: 0,
+    creatorHash: -1 - ordinal,
+    isUpload: false,
+    isTurkish: false,
+    upvoteCount: 0,
+    seenCount: 0,
+    residualSum: 0,
+    style: null,
+    ...meme,
+    ordinal,
+  }));
+  return Catalog.fromPages([page], meanLaughRate);
+}
+
+export function createNewcomerState(
+  catalog: Catalog,
+  chosenCategories: readonly Category[] = ['science'],
+): DeckState {
+  const weights = CATEGORIES.map(category => {
+    const isChosen = chosenCategories.includes(category);
+    return { category, isChosen, weightHundredths: getInitialWeight(isChosen) };
+  });
+  return {
+    catalog,
+    history: EMPTY_HISTORY,
+    viewer: {
+      language: 'en',
+      weights,
+      swipeCount: 0,
+      heldOrdinals: [],
+      excludedOrdinals: [],
+      excludedCreatorHashes: [],
+      excludedCommunityHashes: [],
+      friendOrdinals: [],
+    },
+  };
+}
+
+/** Updates the user's weights and history, but not the catalog. */
+export function applySwipe(
+  state: DeckState,
+  ordinal: number,
+  isLaugh: boolean,
+) {
+  const { category } = state.catalog.getMeme(ordinal);
+  const weight = state.viewer.weights.find(
+    entry => entry.category === category,
+  )!;
+  weight.weightHundredths = applyVerdict(
+    weight.weightHundredths,
+    isLaugh ? 'laugh' : 'meh',
+  );
+  state.viewer.swipeCount += 1;
+  state.history = concatHistories(state.history, {
+    ordinals: [ordinal],
+    laughFlags: [isLaugh],
+  });
+}
+
+/** Swipes as the app does: each refetch replaces all but the visible cards. Returns the swipes. */
+export function simulateSession<Card extends { ordinal: number }>(
+  state: DeckState,
+  { cardCount, refetchInterval = 5, fetchDeck, isLaugh }: SessionOptions<Card>,
+) {
+  const swipes: { card: Card; meme: RatedMeme; isLaugh: boolean }[] = [];
+  let deck: Card[] = [];
+  for (let index = 0; index < cardCount; index += refetchInterval) {
+    const heldCards = deck.slice(0, VISIBLE_CARD_COUNT);
+    state.viewer.heldOrdinals = heldCards.map(card => card.ordinal);
+    deck = [...heldCards, ...fetchDeck(state, DECK_SIZE - heldCards.length)];
+    for (const card of deck.splice(
+      0,
+      Math.min(refetchInterval, cardCount - index),
+    )) {
+      const meme = state.catalog.getMeme(card.ordinal);
+      const swipe = { card, meme, isLaugh: isLaugh(meme) };
+      applySwipe(state, card.ordinal, swipe.isLaugh);
+      swipes.push(swipe);
+    }
+  }
+  return swipes;
+}
