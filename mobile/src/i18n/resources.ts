@@ -5,6 +5,7 @@ import { general } from './translations/general';
 import { levels } from './translations/levels';
 import { meme } from './translations/meme';
 import { onboarding } from './translations/onboarding';
+import { reports } from './translations/reports';
 import { signIn } from './translations/signIn';
 
 const SUBJECTS = {
@@ -14,6 +15,7 @@ const SUBJECTS = {
   levels,
   meme,
   onboarding,
+  reports,
   signIn,
 };
 
