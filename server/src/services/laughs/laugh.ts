@@ -1,5 +1,6 @@
 import { getLevel, type Message, type UserSummary } from '@kikir/common';
 import type { ServerContext } from '../../context';
+import { isConstraintViolation } from '../../db/constraints';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import { buildUserSummarySql } from '../account/users';
@@ -24,40 +25,49 @@ interface LaughRow extends PushTarget {
  * Stores the laugh and its score, or returns undefined if the message has one.
  * Neither the curator nor a laugh at the recipient's own upload scores.
  */
-function insertLaugh(
+async function insertLaugh(
   database: Queryable,
   recipientId: string,
   messageId: string,
 ): Promise<LaughRow | undefined> {
-  return database.queryRow<LaughRow>(
-    `WITH message AS (
-       SELECT messages.thread_id, messages.sender_id, messages.meme_id,
-              sender.role <> 'curator' AND memes.uploader_id IS DISTINCT FROM $1 AS is_scored
-       FROM messages
-       JOIN users sender ON sender.id = messages.sender_id
-       LEFT JOIN memes ON memes.id = messages.meme_id
-       WHERE messages.id = $2
-       FOR NO KEY UPDATE OF sender
-     ), laugh AS (
-       INSERT INTO message_laughs (recipient_id, message_id, sender_id, meme_id, is_scored)
-       SELECT $1, $2, sender_id, meme_id, is_scored FROM message
-       ON CONFLICT (message_id) DO NOTHING
-       RETURNING sender_id, meme_id, sequence, laughed_at, is_scored
-     ), preview AS (
-       UPDATE thread_members member
-       SET activity_sequence = laugh.sequence, peer_laughed_at = laugh.laughed_at
-       FROM message, laugh
-       WHERE member.thread_id = message.thread_id AND member.user_id = laugh.sender_id
-         AND member.activity_sequence < laugh.sequence
-     )
-     UPDATE users sender SET laughs_caused = laughs_caused + laugh.is_scored::int
-     FROM laugh WHERE sender.id = laugh.sender_id
-     RETURNING laugh.sequence, laugh.laughed_at, laugh.is_scored,
-               sender.laughs_caused, sender.push_token, sender.language,
-               (SELECT ${buildUserSummarySql('users')} FROM users WHERE id = $1) AS recipient,
-               ${buildVisibleMemeSql('laugh.meme_id', 'sender.id')} AS meme`,
-    [recipientId, messageId],
-  );
+  try {
+    // The score comes first, because its row lock orders the sender's laughs.
+    return await database.queryRow<LaughRow>(
+      `WITH message AS (
+         SELECT messages.thread_id, messages.sender_id, messages.meme_id,
+                users.role <> 'curator' AND memes.uploader_id IS DISTINCT FROM $1 AS is_scored
+         FROM messages
+         JOIN users ON users.id = messages.sender_id
+         LEFT JOIN memes ON memes.id = messages.meme_id
+         WHERE messages.id = $2
+       ), score AS (
+         UPDATE users SET laughs_caused = laughs_caused + message.is_scored::int
+         FROM message WHERE users.id = message.sender_id
+         RETURNING message.*, laughs_caused, push_token, language
+       ), laugh AS (
+         INSERT INTO message_laughs (recipient_id, message_id, sender_id, meme_id, is_scored)
+         SELECT $1, $2, sender_id, meme_id, is_scored FROM score
+         RETURNING sequence, laughed_at
+       ), preview AS (
+         UPDATE thread_members member
+         SET activity_sequence = laugh.sequence, peer_laughed_at = laugh.laughed_at
+         FROM score, laugh
+         WHERE member.thread_id = score.thread_id AND member.user_id = score.sender_id
+           AND member.activity_sequence < laugh.sequence
+       )
+       SELECT sequence, laughed_at, is_scored, laughs_caused, push_token, language,
+              (SELECT ${buildUserSummarySql('users')} FROM users WHERE id = $1) AS recipient,
+              ${buildVisibleMemeSql('score.meme_id', 'score.sender_id')} AS meme
+       FROM score, laugh`,
+      [recipientId, messageId],
+    );
+  } catch (error) {
+    // The violation has rolled back the score too.
+    if (isConstraintViolation(error, 'message_laughs_message_id_key')) {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
 function publishLaugh(
