@@ -1,5 +1,6 @@
 import { ingestJob } from './ingest';
 import type { Job } from './job';
+import { picksJob } from './picks';
 import { recheckJob } from './recheck';
 import { soulmatesJob } from './soulmates';
 import { trainJob } from './train';
@@ -9,4 +10,5 @@ export const JOBS: readonly Job[] = [
   recheckJob,
   trainJob,
   soulmatesJob,
+  picksJob,
 ];

@@ -11,6 +11,7 @@ import { listAllItems } from '../support/paging';
 import { updateRow } from '../support/rows';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { connectDevice } from '../support/sockets';
+import { swipeMemes } from '../support/swipes';
 import { createFriends } from '../support/users';
 
 const server = await setUpTestServer();
@@ -155,32 +156,19 @@ describe('saved laughs', () => {
     return (await listAllItems(user, 'listSavedLaughs')).map(({ id }) => id);
   }
 
-  function swipeMeme(user, meme, verdict) {
-    const swipe = {
-      id: crypto.randomUUID(),
-      memeId: meme.id,
-      verdict,
-      isExploration: false,
-      at: new Date().toISOString(),
-    };
-    return user.call('recordSwipes', { swipes: [swipe] });
-  }
-
   test('merge the deck and threads, newest first', async () => {
     const [sender, user] = await createFriends(server);
     const [first, second, third] = await createMemes(server, 3);
-    await swipeMeme(user, first, 'laugh');
+    await swipeMemes(user, [first], 'laugh');
     await sendAndLaugh(sender, user, second);
-    await swipeMeme(user, third, 'laugh');
+    await swipeMemes(user, [third], 'laugh');
     expect(await listSavedIds(user)).toEqual([third.id, second.id, first.id]);
   });
 
   test('list a meme once, also when its laughs fall on different pages', async () => {
     const [sender, user] = await createFriends(server);
     const [repeated, ...others] = await createMemes(server, 35);
-    for (const meme of [repeated, ...others]) {
-      await swipeMeme(user, meme, 'laugh');
-    }
+    await swipeMemes(user, [repeated, ...others], 'laugh');
     await sendAndLaugh(sender, user, repeated);
     expect(await listSavedIds(user)).toEqual(
       [repeated, ...others.toReversed()].map(({ id }) => id),
@@ -189,7 +177,7 @@ describe('saved laughs', () => {
 
   test('leave out a meh', async () => {
     const [user] = await createFriends(server);
-    await swipeMeme(user, await createMeme(server), 'meh');
+    await swipeMemes(user, [await createMeme(server)], 'meh');
     expect(await listSavedIds(user)).toEqual([]);
   });
 

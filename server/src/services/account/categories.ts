@@ -1,5 +1,6 @@
 import { type Category, getInitialWeight, type User } from '@kikir/common';
 import type { Database } from '../../db/database';
+import { requestFirstPick } from '../curator/schedule';
 import { getAccount } from './users';
 
 /** Resets the weight of each category whose selection changed; the others keep what they learned. */
@@ -15,5 +16,6 @@ export async function setCategories(
      WHERE user_id = $1 AND is_chosen <> (category = ANY($2::text[]))`,
     [userId, categories, getInitialWeight(true), getInitialWeight(false)],
   );
+  await requestFirstPick(database, userId);
   return getAccount(database, userId);
 }
