@@ -1,5 +1,6 @@
 import type { Language } from '@kikir/common';
 import { categories } from './translations/categories';
+import { chat } from './translations/chat';
 import { errors } from './translations/errors';
 import { general } from './translations/general';
 import { levels } from './translations/levels';
@@ -10,6 +11,7 @@ import { signIn } from './translations/signIn';
 
 const SUBJECTS = {
   categories,
+  chat,
   errors,
   general,
   levels,
