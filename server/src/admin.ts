@@ -34,6 +34,5 @@ function parseCommand([name, argument]: string[]): AdminCommand {
 await runCommand(async () => {
   const executeCommand = parseCommand(process.argv.slice(2));
   const context = await openContext(createProductionDependencies());
-  await executeCommand(context);
-  await closeContext(context);
+  await executeCommand(context).finally(() => closeContext(context));
 });

@@ -33,10 +33,12 @@ export async function signOut(
   session: Session,
 ): Promise<void> {
   // The push token may be this device's, which must receive nothing after sign-out.
-  await database.execute(
-    `WITH deleted AS (DELETE FROM sessions WHERE id = $1)
+  await realtime.runWithResync([session.userId], () =>
+    database.execute(
+      `WITH deleted AS (DELETE FROM sessions WHERE id = $1)
      UPDATE users SET push_token = NULL WHERE id = $2 AND push_token IS NOT NULL`,
-    [session.id, session.userId],
+      [session.id, session.userId],
+    ),
   );
   realtime.disconnectSession(session.id);
 }
