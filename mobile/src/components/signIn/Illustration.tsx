@@ -16,7 +16,8 @@ interface PanelProps {
   backgroundColor: string;
 }
 
-const CANVAS_SIZE = 350;
+const CANVAS_WIDTH = 350;
+const CANVAS_HEIGHT = 390;
 
 function Panel({ emoji, text, backgroundColor }: PanelProps): ReactElement {
   return (
@@ -47,7 +48,11 @@ export function Illustration(): ReactElement {
       style={styles.container}
       onLayout={({ nativeEvent: { layout } }) =>
         setScale(
-          Math.min(layout.width, layout.height, CANVAS_SIZE) / CANVAS_SIZE,
+          Math.min(
+            layout.width / CANVAS_WIDTH,
+            layout.height / CANVAS_HEIGHT,
+            1,
+          ),
         )
       }
     >
@@ -82,7 +87,7 @@ export function Illustration(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  canvas: { position: 'absolute', width: CANVAS_SIZE, height: CANVAS_SIZE },
+  canvas: { position: 'absolute', width: CANVAS_WIDTH, height: CANVAS_HEIGHT },
   card: {
     position: 'absolute',
     borderRadius: RADII.card,
