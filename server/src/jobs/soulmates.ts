@@ -6,6 +6,6 @@ export const soulmatesJob: Job = {
   schedule: '30 1 * * *',
   async run({ database }, reportProgress) {
     const userCount = await updateSoulmates(database);
-    reportProgress(`Users compared with their friends: ${userCount}`);
+    reportProgress(`Users with a soulmate: ${userCount}`);
   },
 };

@@ -26,6 +26,7 @@ CREATE TABLE friendships (
 CREATE INDEX ON friendships (user_id, sequence);
 
 ALTER TABLE soulmates
+  ADD computed_at timestamptz NOT NULL DEFAULT now(),
   ADD FOREIGN KEY (user_id, soulmate_id) REFERENCES friendships ON DELETE CASCADE;
 
 CREATE TABLE blocks (

@@ -19,9 +19,8 @@ export const IS_LISTED_SQL = `
 
 /** True for a listed `users` row that has no block with the user whose id is `$1`. */
 export const IS_VISIBLE_SQL = `${IS_LISTED_SQL}
-  AND NOT EXISTS (
-    SELECT FROM blocks WHERE (blocker_id, blocked_id) IN (($1, users.id), (users.id, $1))
-  )`;
+  AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = users.id)
+  AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = users.id AND blocked_id = $1)`;
 
 /** The same for a missing, inactive or blocking user, so that it never reveals a block. */
 export function createUserNotFoundError(userId: string): ApiError {

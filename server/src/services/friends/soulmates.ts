@@ -65,42 +65,41 @@ async function findCandidates(
   return candidates;
 }
 
-/** Gives each of `userIds` their best candidate, or no soulmate. */
-async function saveSoulmates(
+/** Stores each user's best candidate, and returns the number of users. */
+function saveSoulmates(
   database: Queryable,
-  userIds: string[],
   candidates: Candidate[],
-): Promise<void> {
-  await database.execute(
-    `WITH candidates AS (
+): Promise<number> {
+  return database.execute(
+    `INSERT INTO soulmates (user_id, soulmate_id, score)
+     SELECT DISTINCT ON (user_id) user_id, friend_id, score
+     FROM json_to_recordset($1) scored (user_id uuid, friend_id uuid, score float8, common_count int)
+     CROSS JOIN LATERAL (
        -- Leaves out a friendship that has ended, or is ending, since it was scored.
-       SELECT scored.*
-       FROM json_to_recordset($2) scored (user_id uuid, friend_id uuid, score float8, common_count int)
-       CROSS JOIN LATERAL (
-         SELECT FROM friendships WHERE (user_id, friend_id) = (scored.user_id, scored.friend_id)
-         FOR KEY SHARE SKIP LOCKED
-       ) friendship
-     ), saved AS (
-       INSERT INTO soulmates (user_id, soulmate_id, score)
-       SELECT DISTINCT ON (user_id) user_id, friend_id, score FROM candidates
-       ORDER BY user_id, score DESC, common_count DESC, friend_id
-       ON CONFLICT (user_id) DO UPDATE SET soulmate_id = excluded.soulmate_id, score = excluded.score
-       RETURNING user_id
-     )
-     DELETE FROM soulmates WHERE user_id = ANY($1) AND user_id NOT IN (SELECT user_id FROM saved)`,
-    [userIds, JSON.stringify(candidates)],
+       SELECT FROM friendships WHERE (user_id, friend_id) = (scored.user_id, scored.friend_id)
+       FOR KEY SHARE SKIP LOCKED
+     ) friendship
+     ORDER BY user_id, score DESC, common_count DESC, friend_id
+     ON CONFLICT (user_id) DO UPDATE
+     SET soulmate_id = excluded.soulmate_id, score = excluded.score, computed_at = now()`,
+    [JSON.stringify(candidates)],
   );
 }
 
-/** Recomputes the soulmate of every user who has friends, and returns their number. */
+/** Recomputes every user's soulmate, and returns the number of users who have one. */
 export async function updateSoulmates(database: Queryable): Promise<number> {
-  let userCount = 0;
+  const { startedAt } = await database.queryRequiredRow<{ startedAt: string }>(
+    'SELECT now() AS "startedAt"',
+  );
+  let soulmateCount = 0;
   let userIds = await listUserIdsAfter(database);
   while (userIds.length > 0) {
     const candidates = await findCandidates(database, userIds);
-    await saveSoulmates(database, userIds, candidates);
-    userCount += userIds.length;
+    soulmateCount += await saveSoulmates(database, candidates);
     userIds = await listUserIdsAfter(database, userIds.at(-1));
   }
-  return userCount;
+  await database.execute('DELETE FROM soulmates WHERE computed_at < $1', [
+    startedAt,
+  ]);
+  return soulmateCount;
 }

@@ -39,7 +39,11 @@ export async function listReportedItems(
             summary.*, target.text, ${MEME_COLUMNS},
             (SELECT ${buildUserSummarySql('users')} FROM users WHERE id = author_id) AS user
      FROM page
-     JOIN report_targets target USING (target_type, target_id)
+     CROSS JOIN LATERAL (
+       SELECT * FROM report_targets
+       WHERE (target_type, target_id) = (page.target_type, page.target_id)
+       LIMIT 1 -- Keeps the planner from scanning the whole view.
+     ) target
      LEFT JOIN memes ON memes.id = target.meme_id
      CROSS JOIN LATERAL (
        SELECT count(*) AS "reportCount", array_agg(DISTINCT reason) AS reasons FROM reports
