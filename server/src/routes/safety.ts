@@ -6,14 +6,16 @@ import type { ApiRouter } from './router';
 
 export function registerSafetyRoutes(
   router: ApiRouter,
-  { database }: ServerContext,
+  context: ServerContext,
 ): void {
+  const { database } = context;
+
   router.handle('blockUser', ({ session, input }) =>
-    blockUser(database, session.userId, input.userId),
+    blockUser(context, session.userId, input.userId),
   );
 
   router.handle('unblockUser', ({ session, input }) =>
-    unblockUser(database, session.userId, input.userId),
+    unblockUser(context, session.userId, input.userId),
   );
 
   router.handle('listBlocks', ({ session, input }) =>

@@ -76,7 +76,7 @@ const tr: LegalDocument = {
           'Profilini göstermek için kullanıcı adını, görünen adını, dilini ve gizlilik ayarını.',
           'Serini hesaplamak ve Kikir’in seçtiklerini gündüz göndermek için saat dilimini.',
           'Sana ve zevki sana benzeyenlere içerik seçmek; serini, seviyeni ve ruh ikizini belirlemek için kategorilerini, kaydırmalarını ve kahkahalarını.',
-          'Posta kutunun çalışması için takiplerini, mesajlarını, tepkilerini ve neleri okuduğunu.',
+          'Mesajlaşabilmen için takiplerini, mesajlarını, tepkilerini ve neleri okuduğunu.',
           'Yüklemeyi seçtiğin görselleri ve açıklamalarını. Görseldeki konum ve kamera bilgilerini kaydetmeden önce sileriz.',
           'Kikir’i güvenli tutmak için engellediklerini, sessize aldıklarını, şikâyetlerini ve moderatör kararlarını.',
           'Bildirim göndermek için, uygulaman kaydettiyse bildirim anahtarını.',
@@ -114,7 +114,7 @@ const tr: LegalDocument = {
       heading: 'Ne kadar süre saklıyoruz?',
       blocks: [
         'Verilerini hesabın var olduğu sürece saklarız. Giriş kodları 10 dakika, kötüye kullanımı sınırlayan özet değerleri en fazla bir gün, kullanılmayan oturumlar 90 gün sonra geçersiz olur. Süresi dolanlar bir gün içinde silinir.',
-        'Hesabını Ayarlar’dan ya da bu sayfanın altındaki bağlantıdan sildiğinde hesabın hemen kapanır. Profilin, adresin, mesajların, kaydırmaların ve yüklediklerin genellikle bir gün, en geç 30 gün içinde silinir. Yalnızca talebin tarihini ve hesabın rastgele kimliğini saklarız. Başkalarının sana yazdığı mesajlar, adın olmadan kendi posta kutularında kalır.',
+        'Hesabını Ayarlar’dan ya da bu sayfanın altındaki bağlantıdan sildiğinde hesabın hemen kapanır. Profilin, adresin, mesajların, kaydırmaların ve yüklediklerin genellikle bir gün, en geç 30 gün içinde silinir. Yalnızca talebin tarihini ve hesabın rastgele kimliğini saklarız. Başkalarının sana yazdığı mesajlar, adın olmadan kendi sohbetlerinde kalır.',
       ],
     },
     {

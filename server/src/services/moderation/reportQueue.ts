@@ -14,7 +14,11 @@ import {
 } from '../../db/pagination';
 import { buildUserSummarySql } from '../account/users';
 import { MEME_COLUMNS } from '../memes/memeRow';
-import { type JoinedMemeRow, toOptionalMeme } from './joinedMeme';
+import {
+  buildMemeJoinSql,
+  type JoinedMemeRow,
+  toOptionalMeme,
+} from './joinedMeme';
 import { runStaffCommand } from './staffCommand';
 
 type ReportedItemRow = Omit<ReportedItem, 'meme'> & JoinedMemeRow & CursorRow;
@@ -44,7 +48,7 @@ export async function listReportedItems(
        WHERE (target_type, target_id) = (page.target_type, page.target_id)
        LIMIT 1 -- Keeps the planner from scanning the whole view.
      ) target
-     LEFT JOIN memes ON memes.id = target.meme_id
+     ${buildMemeJoinSql('target.meme_id')}
      CROSS JOIN LATERAL (
        SELECT count(*) AS "reportCount", array_agg(DISTINCT reason) AS reasons FROM reports
        WHERE (target_type, target_id) = (page.target_type, page.target_id) AND state = 'open'

@@ -8,7 +8,11 @@ import {
 } from '../../db/pagination';
 import { buildUserSummarySql } from '../account/users';
 import { MEME_COLUMNS } from '../memes/memeRow';
-import { type JoinedMemeRow, toOptionalMeme } from './joinedMeme';
+import {
+  buildMemeJoinSql,
+  type JoinedMemeRow,
+  toOptionalMeme,
+} from './joinedMeme';
 
 type StaffActionRow = Omit<StaffAction, 'id' | 'meme'> &
   JoinedMemeRow &
@@ -38,7 +42,7 @@ export async function listStaffActions(
             CASE WHEN subject.handle IS NOT NULL THEN ${buildUserSummarySql('subject')} END AS user
      FROM staff_actions action
      LEFT JOIN users subject ON subject.id = action.user_id
-     LEFT JOIN memes ON memes.id = action.meme_id
+     ${buildMemeJoinSql('action.meme_id')}
      WHERE action.sequence < $1 AND subject.status IS DISTINCT FROM 'deleting'
      ORDER BY action.sequence DESC LIMIT ${DEFAULT_PAGE_SIZE + 1}`,
     [getUpperBound(cursor)],

@@ -28,19 +28,21 @@ export async function suspendUser(
   staffId: string,
   userId: string,
 ): Promise<void> {
-  await runStaffCommand(
-    database,
-    { staffId, kind: 'suspend', targetType: 'user', targetId: userId },
-    async transaction => {
-      const { role } = await lockAccount(transaction, userId);
-      if (userId === staffId || role === 'curator') {
-        throw new ApiError(
-          'forbidden',
-          'userId: staff cannot suspend themselves or the curator',
-        );
-      }
-      return deactivateAccount(transaction, userId, 'suspended');
-    },
+  await realtime.runWithResync([userId], () =>
+    runStaffCommand(
+      database,
+      { staffId, kind: 'suspend', targetType: 'user', targetId: userId },
+      async transaction => {
+        const { role } = await lockAccount(transaction, userId);
+        if (userId === staffId || role === 'curator') {
+          throw new ApiError(
+            'forbidden',
+            'userId: staff cannot suspend themselves or the curator',
+          );
+        }
+        return deactivateAccount(transaction, userId, 'suspended');
+      },
+    ),
   );
   realtime.disconnectUser(userId);
 }

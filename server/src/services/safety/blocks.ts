@@ -1,5 +1,6 @@
 import type { Page, PageInput, UserSummary } from '@kikir/common';
-import type { Database, Queryable } from '../../db/database';
+import type { ServerContext } from '../../context';
+import type { Queryable } from '../../db/database';
 import {
   type CursorRow,
   DEFAULT_PAGE_SIZE,
@@ -10,10 +11,11 @@ import { ApiError } from '../../errors';
 import { buildUserSummarySql } from '../account/users';
 import { createUserNotFoundError, IS_LISTED_SQL } from '../friends/profiles';
 import { runRelationshipTransaction } from '../friends/relationshipLock';
+import { publishUnreadForPair } from '../threads/unread';
 
 /** Blocks a user and removes both follows. The friendship and its soulmates cascade. */
 export async function blockUser(
-  database: Database,
+  context: ServerContext,
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
@@ -21,7 +23,7 @@ export async function blockUser(
     throw new ApiError('invalid_input', "userId: must not be the caller's id");
   }
   await runRelationshipTransaction(
-    database,
+    context.database,
     [blockerId, blockedId],
     async transaction => {
       // A suspension, or the other user's own block, can end; this block must outlast them.
@@ -41,18 +43,20 @@ export async function blockUser(
       );
     },
   );
+  await publishUnreadForPair(context, blockerId, blockedId);
 }
 
 /** Restores no follow. */
 export async function unblockUser(
-  database: Queryable,
+  context: ServerContext,
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  await database.execute(
+  await context.database.execute(
     'DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2',
     [blockerId, blockedId],
   );
+  await publishUnreadForPair(context, blockerId, blockedId);
 }
 
 export async function listBlocks(
