@@ -1,6 +1,7 @@
 import { ingestJob } from './ingest';
 import type { Job } from './job';
 import { picksJob } from './picks';
+import { purgeJob } from './purge';
 import { recheckJob } from './recheck';
 import { soulmatesJob } from './soulmates';
 import { trainJob } from './train';
@@ -11,4 +12,5 @@ export const JOBS: readonly Job[] = [
   trainJob,
   soulmatesJob,
   picksJob,
+  purgeJob,
 ];
