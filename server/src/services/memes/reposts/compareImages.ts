@@ -1,7 +1,10 @@
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 import { type GridSize, readGreyPixels } from './greyPixels';
 
-const GRID_SIZE: GridSize = { width: 256, height: 230 };
+/** For the shorter side. At half this size, a changed word of small text goes unnoticed. */
+const MAX_GRID_SIDE = 540;
+/** At its full size, a downscaled copy is too blurred to match its original. */
+const MAX_GRID_SCALE = 0.66;
 const GREY_TOLERANCE = 48;
 const MAX_OUTLIER_COUNT = 3;
 /** Where animations are compared, as shares of their length. A caption may appear late. */
@@ -40,6 +43,22 @@ function isSameGrid(first: Buffer, second: Buffer, width: number): boolean {
   return true;
 }
 
+function getGridSize(first: GridSize, second: GridSize): GridSize {
+  const { width, height } = first.width < second.width ? first : second;
+  const scale = Math.min(
+    MAX_GRID_SCALE,
+    MAX_GRID_SIDE / Math.min(width, height),
+  );
+  return {
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+  };
+}
+
+function getFrameIndex({ pages = 1 }: Metadata, position: number): number {
+  return Math.round(position * (pages - 1));
+}
+
 /** Tests whether two converted images show the same picture with the same text. */
 export async function isSameImage(
   first: Buffer,
@@ -48,23 +67,19 @@ export async function isSameImage(
   if (first.equals(second)) {
     return true;
   }
-  const { pages: firstFrameCount = 1 } = await sharp(first).metadata();
-  const { pages: secondFrameCount = 1 } = await sharp(second).metadata();
-  const isAnimated = Math.max(firstFrameCount, secondFrameCount) > 1;
+  const firstMetadata = await sharp(first).metadata();
+  const secondMetadata = await sharp(second).metadata();
+  const isAnimated = [firstMetadata.format, secondMetadata.format].includes(
+    'gif',
+  );
+
+  const grid = getGridSize(firstMetadata, secondMetadata);
   for (const position of isAnimated ? FRAME_POSITIONS : [0]) {
     const [firstPixels, secondPixels] = await Promise.all([
-      readGreyPixels(
-        first,
-        GRID_SIZE,
-        Math.round(position * (firstFrameCount - 1)),
-      ),
-      readGreyPixels(
-        second,
-        GRID_SIZE,
-        Math.round(position * (secondFrameCount - 1)),
-      ),
+      readGreyPixels(first, grid, getFrameIndex(firstMetadata, position)),
+      readGreyPixels(second, grid, getFrameIndex(secondMetadata, position)),
     ]);
-    if (!isSameGrid(firstPixels, secondPixels, GRID_SIZE.width)) {
+    if (!isSameGrid(firstPixels, secondPixels, grid.width)) {
       return false;
     }
   }

@@ -11,9 +11,9 @@ interface Candidate extends OriginalMeme {
   thumbnailDistance: number;
 }
 
-const MAX_THUMBNAIL_DISTANCE = 48;
+const MAX_THUMBNAIL_DISTANCE = 32;
 /** Stricter, because without the file there is no finer comparison. */
-const MAX_ERASED_THUMBNAIL_DISTANCE = 12;
+const MAX_ERASED_THUMBNAIL_DISTANCE = 8;
 /** Bounds the work for a template that thousands of memes share. */
 const MAX_CANDIDATE_COUNT = 3;
 
