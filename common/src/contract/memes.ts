@@ -47,7 +47,11 @@ export const uploadSchema = memeSchema.extend({
   rejectionReason: z.enum(REJECTION_REASONS).nullable(),
 });
 
-export const captionSchema = createTextSchema(LIMITS.maxCaptionLength);
+export const captionSchema = z
+  .string()
+  // Multipart encoding turns each line break into CRLF.
+  .overwrite(text => text.replace(/\r\n/g, '\n'))
+  .pipe(createTextSchema(LIMITS.maxCaptionLength));
 
 export type Meme = z.infer<typeof memeSchema>;
 export type Upload = z.infer<typeof uploadSchema>;

@@ -1,6 +1,7 @@
 import { LIMITS } from '@kikir/common';
 import sharp, { type Metadata } from 'sharp';
 import { ApiError, getErrorMessage } from '../../errors';
+import { isTruncated } from './truncation';
 
 export interface ImagePolicy {
   formats: readonly string[];
@@ -119,6 +120,9 @@ export async function inspectImage(
 ): Promise<ImageShape> {
   const metadata = await readMetadata(data, policy);
   validateFormat(metadata, policy);
+  if (isTruncated(data, metadata.format)) {
+    throw createCorruptImageError('the file is truncated');
+  }
   // The pages of a HEIF container are separate images, not frames.
   const frameCount = metadata.format === 'heif' ? 1 : (metadata.pages ?? 1);
   const shape = { ...metadata.autoOrient, frameCount };
