@@ -4,18 +4,25 @@ import { requestFirstPick } from '../curator/schedule';
 import { getAccount } from './users';
 
 /** Resets the weight of each category whose selection changed; the others keep what they learned. */
-export async function setCategories(
+export function setCategories(
   database: Database,
   userId: string,
   categories: Category[],
 ): Promise<User> {
-  await database.execute(
-    `UPDATE category_weights
-     SET is_chosen = NOT is_chosen,
-         weight_hundredths = CASE WHEN category = ANY($2::text[]) THEN $3::int ELSE $4::int END
-     WHERE user_id = $1 AND is_chosen <> (category = ANY($2::text[]))`,
-    [userId, categories, getInitialWeight(true), getInitialWeight(false)],
-  );
-  await requestFirstPick(database, userId);
-  return getAccount(database, userId);
+  return database.runTransaction(async transaction => {
+    // Swipes take this lock before they update the same weights.
+    await transaction.execute(
+      'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
+      [userId],
+    );
+    await transaction.execute(
+      `UPDATE category_weights
+       SET is_chosen = NOT is_chosen,
+           weight_hundredths = CASE WHEN category = ANY($2::text[]) THEN $3::int ELSE $4::int END
+       WHERE user_id = $1 AND is_chosen <> (category = ANY($2::text[]))`,
+      [userId, categories, getInitialWeight(true), getInitialWeight(false)],
+    );
+    await requestFirstPick(transaction, userId);
+    return getAccount(transaction, userId);
+  });
 }
