@@ -1,24 +1,36 @@
 import type { Language } from '@kikir/common';
+import { blocks } from './translations/blocks';
 import { categories } from './translations/categories';
 import { chat } from './translations/chat';
 import { errors } from './translations/errors';
+import { friends } from './translations/friends';
 import { general } from './translations/general';
 import { levels } from './translations/levels';
 import { meme } from './translations/meme';
+import { moderation } from './translations/moderation';
 import { onboarding } from './translations/onboarding';
+import { profile } from './translations/profile';
 import { reports } from './translations/reports';
+import { settings } from './translations/settings';
 import { signIn } from './translations/signIn';
+import { upload } from './translations/upload';
 
 const SUBJECTS = {
+  blocks,
   categories,
   chat,
   errors,
+  friends,
   general,
   levels,
   meme,
+  moderation,
   onboarding,
+  profile,
   reports,
+  settings,
   signIn,
+  upload,
 };
 
 type Texts = {

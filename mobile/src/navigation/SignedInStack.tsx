@@ -3,13 +3,19 @@ import type { ReactElement } from 'react';
 import { AccountEffects } from '../components/app/AccountEffects';
 import { QueryFallback, Screen } from '../components/ui';
 import { useMeQuery } from '../hooks/account';
+import { BlockedScreen } from '../screens/BlockedScreen';
 import { CategoriesScreen } from '../screens/CategoriesScreen';
+import { FriendsScreen } from '../screens/FriendsScreen';
 import { HandleScreen } from '../screens/HandleScreen';
+import { ModerationScreen } from '../screens/ModerationScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { UploadScreen } from '../screens/UploadScreen';
+import { UserProfileScreen } from '../screens/UserProfileScreen';
 import { Stack, STACK_OPTIONS } from './stack';
 import { Tabs } from './Tabs';
 
 /** Returns the next onboarding screen or, after onboarding, all the others. */
-function renderScreens({ handle, categories }: User): ReactElement {
+function renderScreens({ handle, categories, role }: User): ReactElement {
   if (handle === null) {
     return <Stack.Screen name="Handle" component={HandleScreen} />;
   }
@@ -22,6 +28,14 @@ function renderScreens({ handle, categories }: User): ReactElement {
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="EditCategories" component={CategoriesScreen} />
+      <Stack.Screen name="Friends" component={FriendsScreen} />
+      <Stack.Screen name="UserProfile" component={UserProfileScreen} />
+      <Stack.Screen name="Upload" component={UploadScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
+      {role === 'staff' && (
+        <Stack.Screen name="Moderation" component={ModerationScreen} />
+      )}
     </>
   );
 }

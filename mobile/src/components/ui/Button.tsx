@@ -12,7 +12,7 @@ import { type ButtonVariant, useButtonAppearance } from './buttonVariants';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { SPACING, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,6 +11,7 @@ export interface MenuRowProps {
   label: string;
   detail?: string;
   isDestructive?: boolean;
+  isLoading?: boolean;
   /** Makes the whole row one button. */
   onPress?: () => void;
   /** Displayed after the label. */
@@ -22,9 +23,11 @@ export function MenuRow({
   label,
   detail,
   isDestructive = false,
+  isLoading = false,
   onPress,
   children,
 }: MenuRowProps): ReactElement {
+  const colors = useColors();
   const color = isDestructive ? 'danger' : 'ink';
   const content = (
     <>
@@ -39,11 +42,20 @@ export function MenuRow({
           </AppText>
         )}
       </View>
-      {children}
+      {isLoading ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        children
+      )}
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable
+      onPress={onPress}
+      disabled={isLoading}
+      aria-busy={isLoading}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

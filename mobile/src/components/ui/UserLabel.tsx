@@ -29,10 +29,11 @@ export function UserLabel({ user, avatarSize }: UserLabelProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,
   },
-  names: { flex: 1 },
+  names: { flexShrink: 1 },
 });

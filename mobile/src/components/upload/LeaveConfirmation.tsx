@@ -1,0 +1,43 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ConfirmSheet } from '../ui';
+
+interface LeaveConfirmationProps {
+  hasDraft: boolean;
+  isUploading: boolean;
+}
+
+/** Asks before the back button, the back gesture or any other navigation discards a draft. */
+export function LeaveConfirmation({
+  hasDraft,
+  isUploading,
+}: LeaveConfirmationProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [preventedAction, setPreventedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasDraft, ({ data }) => {
+    Keyboard.dismiss();
+    setPreventedAction(data.action);
+  });
+
+  if (!preventedAction) {
+    return null;
+  }
+  const textKey = isUploading ? 'leave' : 'discard';
+  return (
+    <ConfirmSheet
+      title={t(`upload.${textKey}Title`)}
+      message={t(`upload.${textKey}Message`)}
+      confirmLabel={t(`upload.${textKey}`)}
+      onConfirm={() => navigation.dispatch(preventedAction)}
+      onClose={() => setPreventedAction(undefined)}
+    />
+  );
+}

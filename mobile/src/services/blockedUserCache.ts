@@ -1,0 +1,61 @@
+import type { Page, RouteOutput } from '@kikir/common';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { MAILBOX_QUERY_KEY } from './chat/mailboxCache';
+import { getItems, mapPageItems } from './chat/pages';
+import {
+  getPagedQueryKey,
+  getQueryKey,
+  ME_QUERY_KEY,
+  type PagedRouteName,
+} from './queryKeys';
+
+function removeListItems<Name extends PagedRouteName>(
+  queryClient: QueryClient,
+  name: Name,
+  shouldRemove: (item: RouteOutput<Name>['items'][number]) => boolean,
+): void {
+  queryClient.setQueriesData<
+    InfiniteData<Page<RouteOutput<Name>['items'][number]>>
+  >(
+    { queryKey: [name] },
+    data =>
+      data &&
+      mapPageItems(data, items => items.filter(item => !shouldRemove(item))),
+  );
+}
+
+function removeThread(queryClient: QueryClient, peerId: string): void {
+  const threadId = getItems(queryClient.getQueryData(MAILBOX_QUERY_KEY)).find(
+    thread => thread.peer?.id === peerId,
+  )?.id;
+  if (threadId === undefined) {
+    return;
+  }
+  removeListItems(queryClient, 'listThreads', ({ id }) => id === threadId);
+  queryClient.removeQueries({
+    queryKey: getQueryKey('getThread', { threadId }),
+  });
+  queryClient.removeQueries({
+    queryKey: getPagedQueryKey('listMessages', { threadId }),
+  });
+}
+
+/** Removes a blocked user from the cached reads, so that no screen depends on a refetch to hide them. */
+export function removeCachedUser(
+  queryClient: QueryClient,
+  userId: string,
+): void {
+  removeThread(queryClient, userId);
+  removeListItems(queryClient, 'listFriends', ({ id }) => id === userId);
+  removeListItems(queryClient, 'searchUsers', ({ id }) => id === userId);
+  removeListItems(
+    queryClient,
+    'listSavedLaughs',
+    ({ uploaderId }) => uploaderId === userId,
+  );
+  queryClient.setQueryData(ME_QUERY_KEY, me =>
+    me?.soulmateId === userId
+      ? { ...me, soulmateId: null, soulmate: null }
+      : me,
+  );
+}
