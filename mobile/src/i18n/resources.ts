@@ -2,6 +2,7 @@ import type { Language } from '@kikir/common';
 import { blocks } from './translations/blocks';
 import { categories } from './translations/categories';
 import { chat } from './translations/chat';
+import { deck } from './translations/deck';
 import { errors } from './translations/errors';
 import { friends } from './translations/friends';
 import { general } from './translations/general';
@@ -19,6 +20,7 @@ const SUBJECTS = {
   blocks,
   categories,
   chat,
+  deck,
   errors,
   friends,
   general,

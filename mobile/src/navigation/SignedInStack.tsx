@@ -11,6 +11,7 @@ import { ModerationScreen } from '../screens/ModerationScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { UploadScreen } from '../screens/UploadScreen';
 import { UserProfileScreen } from '../screens/UserProfileScreen';
+import { ZoomScreen } from '../screens/ZoomScreen';
 import { Stack, STACK_OPTIONS } from './stack';
 import { Tabs } from './Tabs';
 
@@ -27,6 +28,11 @@ function renderScreens({ handle, categories, role }: User): ReactElement {
   return (
     <>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen
+        name="Zoom"
+        component={ZoomScreen}
+        options={{ animation: 'fade' }}
+      />
       <Stack.Screen name="EditCategories" component={CategoriesScreen} />
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="UserProfile" component={UserProfileScreen} />

@@ -11,6 +11,7 @@ export * from './FormScreen';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';
+export * from './ImageLoader';
 export * from './Input';
 export * from './LanguageToggle';
 export * from './MenuRow';

@@ -2,18 +2,14 @@ import { onlineManager } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../device/types';
 import type { ApiClient } from '../apiClient';
-import { isRefusal, RequestError } from '../requestError';
+import { hasErrorCode, isRefusal, RequestError } from '../requestError';
 import { getNextBatch, type QueuedWrite, type SentWrite } from './queuedWrite';
+import { appendWrite, EMPTY_QUEUE, type QueueState } from './queueState';
 import type { QueueStorage } from './queueStorage';
 
 export type WriteResult =
   | { status: 'sent'; write: SentWrite }
   | { status: 'refused'; write: QueuedWrite; error: RequestError };
-
-export interface QueueState {
-  /** Oldest first, including the request in flight. */
-  writes: readonly QueuedWrite[];
-}
 
 /** One account's stored writes, sent in order and one request at a time. */
 export interface OfflineQueue {
@@ -48,6 +44,10 @@ async function sendWrite(
     const output = await api.call(write.route, write.input);
     return { status: 'sent', write: { ...write, output } as SentWrite };
   } catch (error) {
+    // A swipe that was never stored needs no undo.
+    if (write.route === 'undoSwipe' && hasErrorCode(error, 'not_found')) {
+      return { status: 'sent', write: { ...write, output: undefined } };
+    }
     if (isRefusal(error)) {
       return { status: 'refused', write, error };
     }
@@ -59,17 +59,17 @@ export async function openOfflineQueue(
   api: Pick<ApiClient, 'call'>,
   storage: QueueStorage,
 ): Promise<OfflineQueue> {
-  const storedWrites = await storage.load();
-  const store = createStore<QueueState>(() => ({ writes: storedWrites }));
+  const storedState = await storage.load();
+  const store = createStore<QueueState>(() => storedState);
   const listeners = new Set<(result: WriteResult) => void>();
   let activeFlush: Promise<boolean> | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isClosed = false;
 
-  function setWrites(writes: readonly QueuedWrite[]): Promise<void> {
-    const saved = storage.save(writes);
-    store.setState({ writes });
+  function saveState(state: QueueState): Promise<void> {
+    const saved = storage.save(state);
+    store.setState(state);
     return saved;
   }
 
@@ -97,7 +97,8 @@ export async function openOfflineQueue(
     }
     failureCount = 0;
     listeners.forEach(listener => listener(result));
-    await setWrites(store.getState().writes.slice(batch.writeCount));
+    const state = store.getState();
+    await saveState({ ...state, writes: state.writes.slice(batch.writeCount) });
     return true;
   }
 
@@ -131,7 +132,7 @@ export async function openOfflineQueue(
     flush,
     close,
     enqueue(write) {
-      void setWrites([...store.getState().writes, write]);
+      void saveState(appendWrite(store.getState(), write));
       // During backoff the retry timer sends it.
       if (failureCount === 0) {
         void flush();
@@ -143,7 +144,7 @@ export async function openOfflineQueue(
     },
     destroy() {
       close();
-      return setWrites([]);
+      return saveState(EMPTY_QUEUE);
     },
   };
 }

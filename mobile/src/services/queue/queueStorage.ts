@@ -1,15 +1,15 @@
 import type { Device } from '../../device/types';
-import type { QueuedWrite } from './queuedWrite';
+import { EMPTY_QUEUE, type QueueState } from './queueState';
 
 export interface QueueStorage {
-  load(): Promise<QueuedWrite[]>;
+  load(): Promise<QueueState>;
   /** Saves run in call order. A failure is reported, and the writes are still sent from memory. */
-  save(writes: readonly QueuedWrite[]): Promise<void>;
+  save(state: QueueState): Promise<void>;
 }
 
 interface StoredQueue {
   version: number;
-  writes: readonly QueuedWrite[];
+  state: QueueState;
 }
 
 /** A release that changes the stored format must increment this and migrate older versions in `load`. */
@@ -25,9 +25,9 @@ export function createQueueStorage(
   const key = `queue:${userId}`;
   let lastSave = Promise.resolve();
 
-  function writeQueue(writes: readonly QueuedWrite[]): Promise<void> {
-    const storedQueue: StoredQueue = { version: FORMAT_VERSION, writes };
-    return writes.length === 0
+  function writeQueue(state: QueueState): Promise<void> {
+    const storedQueue: StoredQueue = { version: FORMAT_VERSION, state };
+    return state === EMPTY_QUEUE
       ? keyValueStore.removeItem(key)
       : keyValueStore.setItem(key, JSON.stringify(storedQueue));
   }
@@ -35,11 +35,13 @@ export function createQueueStorage(
   return {
     async load() {
       const json = await keyValueStore.getItem(key);
-      return json === null ? [] : [...(JSON.parse(json) as StoredQueue).writes];
+      return json === null
+        ? EMPTY_QUEUE
+        : (JSON.parse(json) as StoredQueue).state;
     },
-    save(writes) {
+    save(state) {
       lastSave = lastSave
-        .then(() => writeQueue(writes))
+        .then(() => writeQueue(state))
         .catch((error: unknown) => crashReporter.recordError(error));
       return lastSave;
     },

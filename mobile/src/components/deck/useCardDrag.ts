@@ -1,0 +1,107 @@
+import type { Verdict } from '@kikir/common';
+import { useCallback, useEffect } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { useSwipeCard } from '../../hooks/deck';
+import { getReleaseVerdict } from './releaseVerdict';
+
+interface CardDragOptions {
+  memeId: string;
+  isTop: boolean;
+  /** The recorded verdict, from a drag, a button or a screen reader. Undo resets it to null. */
+  verdict: Verdict | null;
+  screenWidth: number;
+  draggedCardId: SharedValue<string | null>;
+}
+
+interface CardDrag {
+  gesture: PanGesture;
+  offsetX: SharedValue<number>;
+  offsetY: SharedValue<number>;
+}
+
+/** In screen widths: far enough to hide the corner of a tilted card. */
+export const EXIT_DISTANCE = 1.4;
+const EXIT_TIMING = { duration: 320, easing: Easing.out(Easing.quad) };
+const RETURN_SPRING = { duration: 320, dampingRatio: 0.8 };
+const ACTIVATION_DISTANCE = 8;
+const VERTICAL_DAMPING = 0.4;
+
+function getRestingX(verdict: Verdict | null, screenWidth: number): number {
+  'worklet';
+  if (verdict === null) {
+    return 0;
+  }
+  return (verdict === 'laugh' ? 1 : -1) * screenWidth * EXIT_DISTANCE;
+}
+
+/** Moves one card. Each card owns its offsets, so none is ever reset for the next card. */
+export function useCardDrag({
+  memeId,
+  isTop,
+  verdict,
+  screenWidth,
+  draggedCardId,
+}: CardDragOptions): CardDrag {
+  const swipeCard = useSwipeCard();
+  const offsetX = useSharedValue(getRestingX(verdict, screenWidth));
+  const offsetY = useSharedValue(0);
+  const animatedVerdict = useSharedValue(verdict);
+
+  const settleCard = useCallback(
+    (target: Verdict | null) => {
+      'worklet';
+      animatedVerdict.set(target);
+      if (target !== null) {
+        offsetX.set(withTiming(getRestingX(target, screenWidth), EXIT_TIMING));
+        return;
+      }
+      offsetX.set(withSpring(0, RETURN_SPRING));
+      offsetY.set(withSpring(0, RETURN_SPRING));
+      draggedCardId.set(null);
+    },
+    [animatedVerdict, draggedCardId, offsetX, offsetY, screenWidth],
+  );
+
+  useEffect(() => {
+    scheduleOnUI(() => {
+      // A released drag has started its exit without waiting for React.
+      if (animatedVerdict.get() !== verdict) {
+        settleCard(verdict);
+      }
+    });
+  }, [animatedVerdict, settleCard, verdict]);
+
+  const gesture = Gesture.Pan()
+    .withTestId(`drag-${memeId}`)
+    .enabled(isTop)
+    .minDistance(ACTIVATION_DISTANCE)
+    .onStart(() => draggedCardId.set(memeId))
+    .onChange(({ changeX, changeY }) => {
+      if (animatedVerdict.get() === null) {
+        offsetX.set(offsetX.get() + changeX);
+        offsetY.set(offsetY.get() + changeY * VERTICAL_DAMPING);
+      }
+    })
+    .onEnd((release, isCompleted) => {
+      if (animatedVerdict.get() !== null) {
+        return;
+      }
+      const releaseVerdict = isCompleted
+        ? getReleaseVerdict(release, screenWidth)
+        : null;
+      settleCard(releaseVerdict);
+      if (releaseVerdict !== null) {
+        scheduleOnRN(swipeCard, memeId, releaseVerdict);
+      }
+    });
+
+  return { gesture, offsetX, offsetY };
+}
