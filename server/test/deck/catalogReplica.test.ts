@@ -1,4 +1,8 @@
 import { expect, test, vi } from 'vitest';
+import {
+  findChanges,
+  loadCatalog,
+} from '../../src/services/deck/catalog/catalogQueries';
 import { createCatalogReplica } from '../../src/services/deck/catalog/catalogReplica';
 import { createViewer, fetchCardIds, setUpDeckServer } from '../support/deck';
 import { createMeme, createUpload } from '../support/memes';
@@ -79,4 +83,13 @@ test('a change survives a synchronization that fails halfway', async () => {
   );
   await expect(replica.countMemes()).rejects.toThrow('connection lost');
   expect(await replica.countMemes()).toBe(1);
+});
+
+test('transaction ids restored from an older cluster are not read as changes', async () => {
+  await createMeme(server);
+  await database.execute(
+    `UPDATE meme_changes SET transaction_id = '999999999999'`,
+  );
+  const { snapshot } = await loadCatalog(database);
+  expect((await findChanges(database, snapshot, 10)).ordinals).toEqual([]);
 });
