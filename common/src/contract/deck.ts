@@ -79,7 +79,11 @@ export const deckRoutes = {
       /** Comma-separated ids of the cards that stay in front or whose swipes are still queued. */
       holding: heldIdsSchema.default([]),
     }),
-    output: z.strictObject({ cards: z.array(cardSchema) }),
+    output: z.strictObject({
+      cards: z.array(cardSchema),
+      /** After how many more stored swipes the app refetches: 1 for a newcomer, at most 5. */
+      refillInterval: z.int().positive(),
+    }),
   },
   recordSwipes: {
     method: 'post',

@@ -15,9 +15,9 @@ export function registerDeckRoutes(
     recordSwipes(context, session.userId, input.swipes),
   );
 
-  router.handle('getDeck', async ({ session, input }) => ({
-    cards: await getDeck(context, session.userId, input),
-  }));
+  router.handle('getDeck', ({ session, input }) =>
+    getDeck(context, session.userId, input),
+  );
 
   router.handle('undoSwipe', ({ session, input }) =>
     undoSwipe(database, session.userId, input.swipeId),

@@ -38,10 +38,10 @@ test('Acceptance 3: Exploration', async () => {
 
 test.each([1, 20])(
   '10 in 100 cards explore with every category chosen and a refetch every %d swipes',
-  async refetchInterval => {
+  async refillInterval => {
     await fillCategories(13);
     const user = await createViewer(server, [...CATEGORIES]);
-    await swipeDeck(user, 100, refetchInterval, 'laugh');
+    await swipeDeck(user, 100, refillInterval, 'laugh');
     expect(await countSwipes(user)).toEqual({ total: 100, exploration: 10 });
   },
 );
@@ -107,5 +107,18 @@ test.each([{ limit: 0 }, { limit: 51 }, { holding: 'not-an-id' }])(
       status: 400,
       message: expect.stringContaining(Object.keys(query)[0]),
     });
+  },
+);
+
+test.each([
+  [0, 1],
+  [30, 3],
+  [70, 5],
+])(
+  'after %d swipes the refill interval is %d',
+  async (swipeCount, expected) => {
+    const user = await createUser(server);
+    await swipeMemes(user, await createMemes(server, swipeCount));
+    expect((await user.call('getDeck')).refillInterval).toBe(expected);
   },
 );

@@ -47,15 +47,15 @@ export async function fetchCardIds(
 export async function swipeDeck(
   user: TestUser,
   cardCount: number,
-  refetchInterval: number,
+  refillInterval: number,
   verdict: Verdict,
 ) {
   const swipedCards: Card[] = [];
   let deck: Card[] = [];
-  for (let index = 0; index < cardCount; index += refetchInterval) {
+  for (let index = 0; index < cardCount; index += refillInterval) {
     const heldCards = deck.slice(0, VISIBLE_CARD_COUNT);
     deck = [...heldCards, ...(await fetchCards(user, 20, heldCards))];
-    const cards = deck.splice(0, refetchInterval);
+    const cards = deck.splice(0, refillInterval);
     await swipeMemes(user, cards, verdict);
     swipedCards.push(...cards);
   }

@@ -7,6 +7,7 @@ import {
 } from '@kikir/common';
 import type { DeckState } from '../../src/services/deck/candidates';
 import { Catalog } from '../../src/services/deck/catalog/catalog';
+import { getRefillInterval } from '../../src/services/deck/refillInterval';
 import {
   concatHistories,
   EMPTY_HISTORY,
@@ -19,12 +20,12 @@ import {
 
 export interface SessionOptions<Card> {
   cardCount: number;
-  refetchInterval?: number;
+  /** Defaults to the interval that the server would request. */
+  refillInterval?: number;
   fetchDeck(this: void, state: DeckState, limit: number): Card[];
   isLaugh(this: void, meme: RatedMeme): boolean;
 }
 
-const DECK_SIZE = 20;
 export const VISIBLE_CARD_COUNT = 2;
 
 /** Builds a catalog in which each meme's ordinal is its index. By default every meme has its own creator. */
@@ -93,26 +94,29 @@ export function applySwipe(
   });
 }
 
-/** Swipes as the app does: each refetch replaces all but the visible cards. Returns the swipes. */
+/** Swipes as the app does: each refill replaces all but the visible cards. Returns the swipes. */
 export function simulateSession<Card extends { ordinal: number }>(
   state: DeckState,
-  { cardCount, refetchInterval = 5, fetchDeck, isLaugh }: SessionOptions<Card>,
+  { cardCount, refillInterval, fetchDeck, isLaugh }: SessionOptions<Card>,
 ) {
   const swipes: { card: Card; meme: RatedMeme; isLaugh: boolean }[] = [];
-  let deck: Card[] = [];
-  for (let index = 0; index < cardCount; index += refetchInterval) {
-    const heldCards = deck.slice(0, VISIBLE_CARD_COUNT);
-    state.viewer.heldOrdinals = heldCards.map(card => card.ordinal);
-    deck = [...heldCards, ...fetchDeck(state, DECK_SIZE - heldCards.length)];
-    for (const card of deck.splice(
-      0,
-      Math.min(refetchInterval, cardCount - index),
-    )) {
+  const deck: Card[] = [];
+  do {
+    const swipeCount = Math.min(
+      refillInterval ?? getRefillInterval(state.viewer.swipeCount),
+      cardCount - swipes.length,
+    );
+    state.viewer.heldOrdinals = deck.map(card => card.ordinal);
+    // The cards that the next refill would replace are not dealt at all.
+    deck.push(
+      ...fetchDeck(state, swipeCount + VISIBLE_CARD_COUNT - deck.length),
+    );
+    for (const card of deck.splice(0, swipeCount)) {
       const meme = state.catalog.getMeme(card.ordinal);
       const swipe = { card, meme, isLaugh: isLaugh(meme) };
       applySwipe(state, card.ordinal, swipe.isLaugh);
       swipes.push(swipe);
     }
-  }
+  } while (swipes.length < cardCount && deck.length > 0);
   return swipes;
 }

@@ -1,5 +1,6 @@
-import type { Card, Category, ParsedInput } from '@kikir/common';
+import type { Category, ParsedInput, RouteOutput } from '@kikir/common';
 import type { ServerContext } from '../../context';
+import type { Queryable } from '../../db/database';
 import { type MemeRow, toMeme } from '../memes/memeRow';
 import {
   CandidateSource,
@@ -8,32 +9,41 @@ import {
 } from './candidates';
 import { dealCards } from './dealCards';
 import { loadEligibleMemes } from './eligibleMemes';
+import { getRefillInterval } from './refillInterval';
 import { loadViewer } from './viewer';
 
-/** Runs `select` on the user's current state, and again without any meme that the database then rejects. */
-async function selectEligibleMemes<Selection extends { ordinal: number }>(
+async function loadDeckState(
   { database, catalogReplica, swipeHistories }: ServerContext,
   userId: string,
   heldMemeIds: readonly string[],
-  select: (state: DeckState) => Selection[],
-): Promise<{ selection: Selection; row: MemeRow }[]> {
+): Promise<DeckState> {
   const [catalog, viewer, history] = await Promise.all([
     catalogReplica.getCurrent(),
     loadViewer(database, userId, heldMemeIds),
     swipeHistories.getCurrent(userId),
   ]);
+  return { catalog, viewer, history };
+}
+
+/** Runs `selectMemes`, and again without any meme that the database rejects. Adds each meme's row. */
+async function selectEligibleMemes<Selection extends { ordinal: number }>(
+  database: Queryable,
+  userId: string,
+  state: DeckState,
+  selectMemes: () => Selection[],
+): Promise<(Selection & { row: MemeRow })[]> {
   while (true) {
-    const selections = select({ catalog, viewer, history });
+    const selections = selectMemes();
     const ordinals = selections.map(({ ordinal }) => ordinal);
     const rows = await loadEligibleMemes(database, userId, ordinals);
     const rejectedOrdinals = ordinals.filter(ordinal => !rows.has(ordinal));
     if (rejectedOrdinals.length === 0) {
       return selections.map(selection => ({
-        selection,
+        ...selection,
         row: rows.get(selection.ordinal)!,
       }));
     }
-    viewer.excludedOrdinals.push(...rejectedOrdinals);
+    state.viewer.excludedOrdinals.push(...rejectedOrdinals);
   }
 }
 
@@ -41,15 +51,19 @@ export async function getDeck(
   context: ServerContext,
   userId: string,
   { limit, holding }: ParsedInput<'getDeck'>,
-): Promise<Card[]> {
-  const cards = await selectEligibleMemes(context, userId, holding, state =>
+): Promise<RouteOutput<'getDeck'>> {
+  const state = await loadDeckState(context, userId, holding);
+  const cards = await selectEligibleMemes(context.database, userId, state, () =>
     dealCards(state, limit, Math.random),
   );
-  return cards.map(({ row, selection: { isExploration, reason } }) => ({
-    ...toMeme(row, context.settings.publicUrl),
-    isExploration,
-    reason,
-  }));
+  return {
+    cards: cards.map(({ row, isExploration, reason }) => ({
+      ...toMeme(row, context.settings.publicUrl),
+      isExploration,
+      reason,
+    })),
+    refillInterval: getRefillInterval(state.viewer.swipeCount),
+  };
 }
 
 /** Returns the id of the meme in `categories` that the user may be dealt and is most likely to laugh at. */
@@ -59,11 +73,12 @@ export async function findBestMemeId(
   categories: readonly Category[],
   excludedMemeIds: readonly string[],
 ): Promise<string | undefined> {
+  const state = await loadDeckState(context, userId, excludedMemeIds);
   const [best] = await selectEligibleMemes(
-    context,
+    context.database,
     userId,
-    excludedMemeIds,
-    state => {
+    state,
+    () => {
       const source = new CandidateSource(state);
       const candidate = findBestCandidate(
         categories.flatMap(category => source.listCandidates(category, 1)),
