@@ -1,3 +1,5 @@
+const MAX_UPLOAD_MEGABYTES = 8;
+
 /** Limits that the app and the server both enforce. Lengths are in code points. */
 export const LIMITS = {
   maxJsonBodyBytes: 100 * 1024,
@@ -10,7 +12,8 @@ export const LIMITS = {
   maxDeckSize: 50,
   maxHeldCards: 200,
   maxSwipeBatchSize: 100,
-  maxUploadBytes: 8 * 1024 * 1024,
+  maxUploadMegabytes: MAX_UPLOAD_MEGABYTES,
+  maxUploadBytes: MAX_UPLOAD_MEGABYTES * 1024 * 1024,
   minImageSide: 200,
   maxImageSide: 4096,
   maxAnimationFrames: 600,

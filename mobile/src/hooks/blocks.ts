@@ -9,6 +9,7 @@ import {
   usePagedQuery,
   useRouteMutation,
 } from './api';
+import { useRemoveCards } from './deck';
 import { useRefetchOnFocus } from './focusRefetch';
 import { RELATIONSHIP_ROUTES } from './friends';
 import { useAccount } from './services';
@@ -27,7 +28,9 @@ export function useBlockedUsers(): PagedQuery<UserSummary> {
 }
 
 export function useUnblockUser(): RouteMutation<'unblockUser'> {
-  return useRouteMutation('unblockUser', { invalidates: BLOCK_ROUTES });
+  return useRouteMutation('unblockUser', {
+    invalidates: [...BLOCK_ROUTES, 'getDeck'],
+  });
 }
 
 /** Blocks a user, hides them on every screen, and shows a toast that can lift the block. */
@@ -35,6 +38,7 @@ export function useBlockUser(): UseMutationResult<void, Error, UserSummary> {
   const { t } = useTranslation();
   const { api, queryClient } = useAccount();
   const toasts = useToasts();
+  const removeCards = useRemoveCards();
   const unblockUser = useUnblockUser();
 
   return useMutation<void, Error, UserSummary>({
@@ -42,6 +46,7 @@ export function useBlockUser(): UseMutationResult<void, Error, UserSummary> {
     onError: useShowError(),
     onSuccess(_output, { id: userId, handle }) {
       removeCachedUser(queryClient, userId);
+      removeCards(card => card.uploaderId === userId);
       void invalidateRoutes(queryClient, BLOCK_ROUTES);
       toasts.show({
         title: t('blocks.userBlocked', { handle }),
@@ -61,5 +66,7 @@ export function useMutes(): PagedQuery<Mute> {
 }
 
 export function useDeleteMute(): RouteMutation<'deleteMute'> {
-  return useRouteMutation('deleteMute', { invalidates: ['listMutes'] });
+  return useRouteMutation('deleteMute', {
+    invalidates: ['listMutes', 'getDeck'],
+  });
 }

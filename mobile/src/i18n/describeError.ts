@@ -9,7 +9,6 @@ export function describeError(t: TFunction, error: unknown): string {
   }
   return t(`errors.${error.code}`, {
     ...LIMITS,
-    maxUploadMegabytes: LIMITS.maxUploadBytes / 1024 / 1024,
     waitMinutes: Math.ceil((error.retryAfterSeconds ?? 1) / 60),
   });
 }

@@ -79,6 +79,7 @@ export function UploadScreen({
           hint={`${countCodePoints(caption)}/${LIMITS.maxCaptionLength}`}
           error={captionError}
           onChangeText={text => updateDraft({ caption: text })}
+          editable={!uploadMeme.isPending}
           multiline
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"

@@ -8,6 +8,10 @@ const lightColors = {
   accent: '#1F7A52',
   onAccent: '#FFFFFF',
   accentWash: '#E6F4EC',
+  /** A large green surface. Unlike `accent`, it stays dark enough for yellow in both schemes. */
+  brand: '#1F7A52',
+  onBrand: '#FFFFFF',
+  brandTrack: '#FFFFFF3D',
   /** Yellow is reserved for laughs. */
   laugh: '#FFC933',
   onLaugh: '#141414',
@@ -31,6 +35,9 @@ const darkColors: Colors = {
   accent: '#4FCB8D',
   onAccent: '#08130D',
   accentWash: '#16352A',
+  brand: '#185C3F',
+  onBrand: '#FFFFFF',
+  brandTrack: '#FFFFFF3D',
   laugh: '#FFC933',
   onLaugh: '#141414',
   laughWash: '#3B3110',

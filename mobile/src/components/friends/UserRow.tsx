@@ -20,31 +20,33 @@ export function UserRow({ user }: UserRowProps): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasRequest = user.followerState === 'requested';
   return (
-    <Surface style={styles.surface}>
-      <View style={styles.row}>
-        <View style={styles.wrappingRow}>
-          <Touchable
-            onPress={() =>
-              navigation.navigate('UserProfile', { userId: user.id })
-            }
-            style={styles.user}
-          >
-            <UserLabel user={user} avatarSize={MIN_TARGET_SIZE} />
-          </Touchable>
-          {!hasRequest && <FollowButton user={user} size="small" />}
+    <>
+      <Surface style={styles.surface}>
+        <View style={styles.row}>
+          <View style={styles.wrappingRow}>
+            <Touchable
+              onPress={() =>
+                navigation.navigate('UserProfile', { userId: user.id })
+              }
+              style={styles.user}
+            >
+              <UserLabel user={user} avatarSize={MIN_TARGET_SIZE} />
+            </Touchable>
+            {!hasRequest && <FollowButton user={user} size="small" />}
+          </View>
+          <IconButton
+            icon={EllipsisVertical}
+            label={`${t('friends.moreOptions')}: ${user.displayName}`}
+            variant="ghost"
+            onPress={() => setIsMenuOpen(true)}
+          />
         </View>
-        <IconButton
-          icon={EllipsisVertical}
-          label={`${t('friends.moreOptions')}: ${user.displayName}`}
-          variant="ghost"
-          onPress={() => setIsMenuOpen(true)}
-        />
-      </View>
-      {hasRequest && <RequestButtons user={user} />}
+        {hasRequest && <RequestButtons user={user} />}
+      </Surface>
       {isMenuOpen && (
         <UserMenuSheet user={user} onClose={() => setIsMenuOpen(false)} />
       )}
-    </Surface>
+    </>
   );
 }
 
@@ -57,7 +59,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.smallGap,
   },
-  user: { flexGrow: 1, flexShrink: 1, flexBasis: 150, flexDirection: 'row' },
+  user: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

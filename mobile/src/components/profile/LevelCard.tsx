@@ -17,21 +17,21 @@ export function LevelCard({ user }: LevelCardProps): ReactElement {
   );
   return (
     <Surface style={styles.card}>
-      <AppText color="onAccent">
+      <AppText color="onBrand">
         {user.displayName} · @{user.handle}
       </AppText>
-      <Title color="onAccent">{t(`levels.${level}`)}</Title>
+      <Title color="onBrand">{t(`levels.${level}`)}</Title>
       <ProgressBar
         label={t('profile.levelProgress')}
         fraction={fraction}
         color="laugh"
-        trackColor="onAccent"
+        trackColor="brandTrack"
       />
       <View style={styles.counts}>
-        <AppText variant="secondaryBold" color="onAccent">
+        <AppText variant="secondaryBold" color="onBrand">
           {t('profile.laughsCaused', { count: user.laughsCaused })}
         </AppText>
-        <AppText variant="secondary" color="onAccent">
+        <AppText variant="secondary" color="onBrand">
           {nextLevel === null
             ? t('profile.highestLevel')
             : t('profile.nextLevel', {
@@ -45,7 +45,7 @@ export function LevelCard({ user }: LevelCardProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { gap: 2, padding: 18, backgroundColor: colors.accent },
+  card: { gap: 2, padding: 18, backgroundColor: colors.brand },
   counts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUploads } from '../../hooks/uploads';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { MemeImage } from '../meme/MemeImage';
@@ -12,12 +12,22 @@ import { UploadSheet } from './UploadSheet';
 import { UploadTags } from './UploadTags';
 
 const CELL_PADDING = 5;
+/** Fits the longest status tag at the default text size. */
+const MIN_CELL_WIDTH = 110;
+
+function useCellWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * (SPACING.gutter - CELL_PADDING);
+  const columnCount = Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale));
+  return Math.floor(gridWidth / Math.max(1, columnCount));
+}
 
 export function UploadGrid(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const query = useUploads();
+  const cellWidth = useCellWidth();
   const [openedUpload, setOpenedUpload] = useState<Upload>();
   return (
     <>
@@ -25,7 +35,7 @@ export function UploadGrid(): ReactElement {
         {t('profile.uploads')}
       </AppText>
       <View style={styles.grid}>
-        <View style={styles.cell}>
+        <View style={[styles.cell, { width: cellWidth }]}>
           <Touchable
             onPress={() => navigation.navigate('Upload')}
             style={[styles.tile, styles.addTile]}
@@ -37,7 +47,7 @@ export function UploadGrid(): ReactElement {
           </Touchable>
         </View>
         {query.data?.map(upload => (
-          <View key={upload.id} style={styles.cell}>
+          <View key={upload.id} style={[styles.cell, { width: cellWidth }]}>
             <Touchable
               onPress={() => setOpenedUpload(upload)}
               style={[styles.tile, styles.uploadTile]}
@@ -70,7 +80,7 @@ export function UploadGrid(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '33.33%', padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
   tile: { aspectRatio: 1, borderRadius: RADII.control, overflow: 'hidden' },
   addTile: {
     alignItems: 'center',

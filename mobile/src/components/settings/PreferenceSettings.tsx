@@ -33,7 +33,7 @@ export function PreferenceSettings(): ReactElement {
           disabled={setPrivacy.isPending}
           onValueChange={isPrivate => setPrivacy.mutate({ isPrivate })}
           trackColor={{ false: colors.quietInk, true: colors.accent }}
-          thumbColor={colors.card}
+          thumbColor={colors.onBrand}
         />
       </MenuRow>
       <MenuRow icon={Languages} label={t('signIn.language')}>
@@ -49,7 +49,7 @@ export function PreferenceSettings(): ReactElement {
       />
       <NavigationRow
         icon={Ban}
-        label={t('blocks.title')}
+        label={t('settings.blockedAndMuted')}
         screenName="Blocked"
       />
     </SettingsGroup>

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: SPACING.smallGap,
     paddingVertical: SPACING.gap,
   },

@@ -1,7 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { SPACING } from '../../theme';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import { Header } from './Header';
 import { Screen } from './Screen';
@@ -16,6 +20,9 @@ interface FormScreenProps {
   footer: ReactNode;
 }
 
+/** Keeps the rest of the focused field, and its error, above the footer. */
+const CARET_MARGIN = 56;
+
 export function FormScreen({
   title,
   hint,
@@ -23,28 +30,35 @@ export function FormScreen({
   children,
   footer,
 }: FormScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Header hasBackButton={hasBackButton} />
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <View style={styles.introduction}>
-            <Title>{title}</Title>
-            <AppText color="quietInk">{hint}</AppText>
-          </View>
-          {children}
-        </ScrollView>
-        <View style={styles.footer}>{footer}</View>
-      </KeyboardAvoidingView>
+      <Header hasBackButton={hasBackButton} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + CARET_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.introduction}>
+          <Title>{title}</Title>
+          <AppText color="quietInk">{hint}</AppText>
+        </View>
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        style={styles.footer}
+      >
+        {footer}
+      </KeyboardStickyView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  container: { flex: 1 },
+const useStyles = createThemedStyles(colors => ({
   content: {
     gap: 20,
     paddingHorizontal: SPACING.gutter,
@@ -56,5 +70,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.smallGap,
     paddingBottom: SPACING.narrowGutter,
+    backgroundColor: colors.page,
   },
-});
+}));

@@ -44,9 +44,7 @@ export function PhotoField({ photo, onChange }: PhotoFieldProps): ReactElement {
               {t('upload.chooseImage')}
             </AppText>
             <AppText variant="secondary" color="quietInk" style={styles.rule}>
-              {t('upload.imageRule', {
-                maxUploadMegabytes: LIMITS.maxUploadBytes / 1024 / 1024,
-              })}
+              {t('upload.imageRule', LIMITS)}
             </AppText>
           </>
         )}

@@ -16,7 +16,7 @@ export const blocks = defineTranslations({
     muteKinds: { creator: 'Creator', community: 'Community' },
   },
   tr: {
-    title: 'Engellenen ve sessizler',
+    title: 'Engel listesi',
     block: 'Engelle',
     userBlocked: '@{{handle}} engellendi',
     blocked: 'Engellenenler',

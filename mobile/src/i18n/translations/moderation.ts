@@ -56,7 +56,7 @@ export const moderation = defineTranslations({
       unsuspend: 'Hesap yeniden açıldı',
       dismiss: 'Şikâyetler yok sayıldı',
     },
-    actor: '@{{staffHandle}} tarafından',
-    deletedActor: 'silinmiş bir hesap tarafından',
+    actor: 'Karar: @{{staffHandle}}',
+    deletedActor: 'Karar: silinmiş hesap',
   },
 });

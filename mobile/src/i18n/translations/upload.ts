@@ -7,7 +7,7 @@ export const upload = defineTranslations({
       'Once approved, your meme is public and credited to @{{handle}}, even if your account is private.',
     chooseImage: 'Choose an image',
     changeImage: 'Change image',
-    imageRule: 'JPEG, PNG, GIF or WebP, up to {{maxUploadMegabytes}} MB',
+    imageRule: 'JPEG, PNG, GIF or WebP, up to {{maxUploadMegabytes}}\u00a0MB',
     permissionDenied:
       "Kikir isn't allowed to open your photos. Allow access in your phone's settings, then try again.",
     openSystemSettings: 'Open phone settings',
@@ -46,7 +46,8 @@ export const upload = defineTranslations({
       "Onaylanan caps'in, hesabın gizli olsa bile @{{handle}} adıyla herkese açık olur.",
     chooseImage: 'Görsel seç',
     changeImage: 'Görseli değiştir',
-    imageRule: 'JPEG, PNG, GIF veya WebP, en fazla {{maxUploadMegabytes}} MB',
+    imageRule:
+      'JPEG, PNG, GIF veya WebP, en fazla {{maxUploadMegabytes}}\u00a0MB',
     permissionDenied:
       "Kikir'in fotoğraflarına erişim izni yok. Telefonunun ayarlarından izin verip tekrar dene.",
     openSystemSettings: 'Telefon ayarlarını aç',
