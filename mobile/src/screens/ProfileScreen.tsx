@@ -30,7 +30,7 @@ export function ProfileScreen(): ReactElement {
       </Header>
       <ScrollBody>
         <LevelCard user={me} />
-        <StreakCards streak={me} />
+        <StreakCards />
         <SoulmateCard soulmate={me.soulmate} />
         <HumourCard />
         <UploadGrid />

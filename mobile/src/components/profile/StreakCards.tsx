@@ -1,30 +1,27 @@
-import { getActiveStreakLength, type Streak, toLocalDate } from '@kikir/common';
 import Flame from 'lucide-react-native/icons/flame';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getDeviceTimezone } from '../../services/timezone';
+import { useMe } from '../../hooks/account';
+import { useCurrentStreak } from '../../hooks/streak';
 import { SPACING, TITLE_STYLES } from '../../theme';
 import { AppText, Icon, Surface } from '../ui';
 
-interface StreakCardsProps {
-  streak: Streak;
-}
-
-export function StreakCards({ streak }: StreakCardsProps): ReactElement {
+export function StreakCards(): ReactElement {
   const { t } = useTranslation();
-  const today = toLocalDate(new Date(), getDeviceTimezone());
+  const currentStreak = useCurrentStreak();
+  const { streakBest } = useMe();
   const cards = [
     {
       icon: Flame,
       label: t('profile.currentStreak'),
-      dayCount: getActiveStreakLength(streak, today),
+      dayCount: currentStreak,
     },
     {
       icon: Trophy,
       label: t('profile.bestStreak'),
-      dayCount: streak.streakBest,
+      dayCount: streakBest,
     },
   ];
   return (
