@@ -1,11 +1,13 @@
 import sharp, { type Metadata } from 'sharp';
-import { type GridSize, readGreyPixels } from './greyPixels';
+import { type GridSize, scaleToGreyGrid } from './greyGrid';
 
-/** For the shorter side. At half this size, a changed word of small text goes unnoticed. */
-const MAX_GRID_SIDE = 540;
+/** For the shorter side. At 256 px, a changed word of small text goes unnoticed. */
+const MAX_GRID_SIDE = 720;
 /** At its full size, a downscaled copy is too blurred to match its original. */
 const MAX_GRID_SCALE = 0.66;
-const GREY_TOLERANCE = 48;
+/** Without it, the darkness of a thin line depends on where it falls in the grid. */
+const BLUR_OPTIONS = { sigma: 0.6, minAmplitude: 0.05 };
+const GREY_TOLERANCE = 56;
 const MAX_OUTLIER_COUNT = 3;
 /** Where animations are compared, as shares of their length. A caption may appear late. */
 const FRAME_POSITIONS = [0, 0.25, 0.5, 0.75, 1];
@@ -17,13 +19,15 @@ function isWithinLocalRange(
   index: number,
   width: number,
 ): boolean {
-  const neighbours = [index - width, index, index + width].flatMap(centre => [
-    ...pixels.subarray(Math.max(0, centre - 1), Math.max(0, centre + 2)),
-  ]);
-  return (
-    value >= Math.min(...neighbours) - GREY_TOLERANCE &&
-    value <= Math.max(...neighbours) + GREY_TOLERANCE
-  );
+  let minimum = 255;
+  let maximum = 0;
+  for (let centre = index - width; centre <= index + width; centre += width) {
+    for (let neighbour = centre - 1; neighbour <= centre + 1; neighbour++) {
+      minimum = Math.min(minimum, pixels[neighbour] ?? minimum);
+      maximum = Math.max(maximum, pixels[neighbour] ?? maximum);
+    }
+  }
+  return value >= minimum - GREY_TOLERANCE && value <= maximum + GREY_TOLERANCE;
 }
 
 /** The local range absorbs blur and sub-pixel shifts, but not a different letter. */
@@ -55,8 +59,14 @@ function getGridSize(first: GridSize, second: GridSize): GridSize {
   };
 }
 
-function getFrameIndex({ pages = 1 }: Metadata, position: number): number {
-  return Math.round(position * (pages - 1));
+function readFrame(
+  data: Buffer,
+  { pages = 1 }: Metadata,
+  position: number,
+  grid: GridSize,
+): Promise<Buffer> {
+  const frameIndex = Math.round(position * (pages - 1));
+  return scaleToGreyGrid(data, grid, frameIndex).blur(BLUR_OPTIONS).toBuffer();
 }
 
 /** Tests whether two converted images show the same picture with the same text. */
@@ -76,8 +86,8 @@ export async function isSameImage(
   const grid = getGridSize(firstMetadata, secondMetadata);
   for (const position of isAnimated ? FRAME_POSITIONS : [0]) {
     const [firstPixels, secondPixels] = await Promise.all([
-      readGreyPixels(first, grid, getFrameIndex(firstMetadata, position)),
-      readGreyPixels(second, grid, getFrameIndex(secondMetadata, position)),
+      readFrame(first, firstMetadata, position, grid),
+      readFrame(second, secondMetadata, position, grid),
     ]);
     if (!isSameGrid(firstPixels, secondPixels, grid.width)) {
       return false;

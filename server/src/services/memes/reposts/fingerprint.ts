@@ -1,4 +1,4 @@
-import { readGreyPixels } from './greyPixels';
+import { scaleToGreyGrid } from './greyGrid';
 
 export interface Fingerprint {
   /** 64 bits that change little when an image is re-encoded or resized. */
@@ -41,10 +41,10 @@ function computePerceptualHash(thumbnail: Buffer): Buffer {
 }
 
 export async function computeFingerprint(data: Buffer): Promise<Fingerprint> {
-  const thumbnail = await readGreyPixels(data, {
+  const thumbnail = await scaleToGreyGrid(data, {
     width: THUMBNAIL_SIDE,
     height: THUMBNAIL_SIDE,
-  });
+  }).toBuffer();
   return { perceptualHash: computePerceptualHash(thumbnail), thumbnail };
 }
 

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 /** The share of the height, at the top and again at the bottom, where watermarks go. */
 const WATERMARK_MARGIN = 0.05;
@@ -9,11 +9,11 @@ export interface GridSize {
 }
 
 /** Scales one frame, without its watermark margins, to a grid of one byte per pixel. */
-export function readGreyPixels(
+export function scaleToGreyGrid(
   data: Buffer,
   { width, height }: GridSize,
   frameIndex = 0,
-): Promise<Buffer> {
+): Sharp {
   const marginHeight = Math.ceil(
     (height * WATERMARK_MARGIN) / (1 - 2 * WATERMARK_MARGIN),
   );
@@ -22,6 +22,5 @@ export function readGreyPixels(
     .resize(width, height + 2 * marginHeight, { fit: 'fill' })
     .extract({ left: 0, top: marginHeight, width, height })
     .greyscale()
-    .raw()
-    .toBuffer();
+    .raw();
 }
