@@ -19,7 +19,7 @@ test("a meme is announced in the recipient's language", async () => {
   expect(send).toHaveBeenCalledExactlyOnceWith('token', {
     threadId,
     title: sender.displayName,
-    body: 'Sana bir meme gönderdi',
+    body: 'Sana bir caps gönderdi',
   });
 });
 

@@ -12,9 +12,9 @@ export const PUSH_BODIES: Record<
   'meme' | 'pick' | 'laugh',
   Record<Language, string>
 > = {
-  meme: { en: 'Sent you a meme', tr: 'Sana bir meme gönderdi' },
+  meme: { en: 'Sent you a meme', tr: 'Sana bir caps gönderdi' },
   pick: { en: 'Picked one for you', tr: 'Senin için bir tane seçti' },
-  laugh: { en: '😂 Laughed at your meme', tr: '😂 Gönderdiğine güldü' },
+  laugh: { en: '😂 Laughed at your meme', tr: "😂 Gönderdiğin caps'e güldü" },
 };
 
 /** Never rejects, so a request need not wait for the push vendor. */
