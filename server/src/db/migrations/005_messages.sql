@@ -28,6 +28,9 @@ CREATE INDEX ON thread_members (user_id, activity_sequence);
 CREATE INDEX ON thread_members (user_id) INCLUDE (thread_id, peer_id, unread_count) WHERE unread_count > 0;
 CREATE INDEX ON thread_members (peer_id, user_id);
 
+-- The peers whom unread totals leave out until the purge.
+CREATE INDEX users_deleting ON users (id) WHERE status = 'deleting';
+
 CREATE FUNCTION delete_memberless_thread() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM threads

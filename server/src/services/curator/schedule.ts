@@ -40,8 +40,11 @@ export async function* listDueUserIds(
        ORDER BY id LIMIT ${BATCH_SIZE}`,
       [cursor],
     );
+    const daytimeZones = [...new Set(users.map(user => user.timezone))].filter(
+      timezone => isDeliveryTime(new Date(), timezone),
+    );
     yield users
-      .filter(user => isDeliveryTime(new Date(), user.timezone))
+      .filter(user => daytimeZones.includes(user.timezone))
       .map(user => user.id);
     cursor = users[BATCH_SIZE - 1]?.id;
   }

@@ -1,9 +1,10 @@
 import type { ReceivedLaugh, RouteOutput, UserSummary } from '@kikir/common';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
+import { buildUserSummarySql } from '../account/users';
 import { buildImageUrl, type MemeRow } from '../memes/memeRow';
 import { buildVisibleMemeSql } from '../messages/visibleMemes';
-import { VISIBLE_THREADS } from '../threads/visibleThreads';
+import { buildPeerVisibilitySql } from '../threads/visibleThreads';
 
 type UnseenLaughs = RouteOutput<'getUnseenLaughs'>;
 
@@ -22,8 +23,8 @@ const MAX_LISTED_LAUGHS = 20;
 /** The unseen laughs of user $1, without those of blocked and deleted users. */
 const UNSEEN_LAUGHS = `
   message_laughs laugh
-  JOIN ${VISIBLE_THREADS} ON thread.viewer_id = $1 AND thread.peer_id = laugh.recipient_id
-  WHERE laugh.sender_id = $1 AND NOT laugh.is_seen`;
+  WHERE laugh.sender_id = $1 AND NOT laugh.is_seen
+    AND ${buildPeerVisibilitySql('laugh.recipient_id', '$1')}`;
 
 function toReceivedLaugh(
   row: ReceivedLaughRow,
@@ -49,8 +50,10 @@ export async function getUnseenLaughs(
     Omit<UnseenLaughs, 'laughs'> & { rows: ReceivedLaughRow[] }
   >(
     `WITH newest AS (
-       SELECT laugh.message_id, thread.id AS thread_id, laugh.laughed_at, laugh.sequence,
-              laugh.is_scored, thread.peer AS recipient, ${buildVisibleMemeSql('laugh.meme_id', '$1')} AS meme
+       SELECT laugh.message_id, laugh.laughed_at, laugh.sequence, laugh.is_scored,
+              (SELECT thread_id FROM messages WHERE id = laugh.message_id) AS thread_id,
+              (SELECT ${buildUserSummarySql('users')} FROM users WHERE id = laugh.recipient_id) AS recipient,
+              ${buildVisibleMemeSql('laugh.meme_id', '$1')} AS meme
        FROM ${UNSEEN_LAUGHS}
        ORDER BY laugh.sequence DESC LIMIT ${MAX_LISTED_LAUGHS}
      )

@@ -1,16 +1,13 @@
 import type { UnreadEvent } from '@kikir/common';
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
+import { buildPeerVisibilitySql } from './visibleThreads';
 
-/**
- * The unread threads of user $1. It hides what VISIBLE_THREADS hides, but by
- * anti-joins, so that a total over many threads reads no peer's row.
- */
+/** The unread threads of user $1, without those of blocked and deleted users. */
 const UNREAD_THREADS = `
   thread_members member
-  WHERE member.user_id = $1 AND member.unread_count > 0 AND member.peer_id IS NOT NULL
-    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = member.peer_id)
-    AND NOT EXISTS (SELECT FROM users WHERE id = member.peer_id AND status = 'deleting')`;
+  WHERE member.user_id = $1 AND member.unread_count > 0
+    AND ${buildPeerVisibilitySql('member.peer_id', '$1')}`;
 
 export async function getUnreadTotal(
   database: Queryable,

@@ -26,3 +26,16 @@ export function buildMessageVisibilitySql(alias: string): string {
   return `${alias}.thread_id = thread.id
     AND (thread.peer_id IS NOT NULL OR ${alias}.sender_id = thread.viewer_id)`;
 }
+
+/**
+ * Returns a SQL condition: the peer is neither deleted nor blocked by the viewer.
+ * Unlike VISIBLE_THREADS it reads no row per peer, so it suits totals over many threads.
+ */
+export function buildPeerVisibilitySql(
+  peerIdSql: string,
+  viewerIdSql: string,
+): string {
+  return `${peerIdSql} IS NOT NULL
+    AND NOT EXISTS (SELECT FROM users WHERE id = ${peerIdSql} AND status = 'deleting')
+    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerIdSql} AND blocked_id = ${peerIdSql})`;
+}
