@@ -14,12 +14,13 @@ module.exports = {
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: [
-    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/support/setUpLibraries.ts',
     '<rootDir>/../common/test/seedPropertyTests.ts',
   ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
   ],
+  fakeTimers: { enableGlobally: true },
   testTimeout: 30_000,
 };
