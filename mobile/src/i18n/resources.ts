@@ -3,9 +3,11 @@ import { blocks } from './translations/blocks';
 import { categories } from './translations/categories';
 import { chat } from './translations/chat';
 import { deck } from './translations/deck';
+import { dates } from './translations/dates';
 import { errors } from './translations/errors';
 import { friends } from './translations/friends';
 import { general } from './translations/general';
+import { laughs } from './translations/laughs';
 import { levels } from './translations/levels';
 import { meme } from './translations/meme';
 import { moderation } from './translations/moderation';
@@ -21,9 +23,11 @@ const SUBJECTS = {
   categories,
   chat,
   deck,
+  dates,
   errors,
   friends,
   general,
+  laughs,
   levels,
   meme,
   moderation,

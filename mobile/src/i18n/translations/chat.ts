@@ -4,6 +4,8 @@ export const chat = defineTranslations({
   en: {
     findFriends: 'Find friends',
     deletedAccount: 'Deleted account',
+    newMessage: 'New message',
+    tabWithBadge: '{{label}}, {{badgeCount}} new',
     officialAccount: 'Official account',
     notificationChannel: 'Messages and laughs',
     send: {
@@ -16,9 +18,9 @@ export const chat = defineTranslations({
       failed: 'Not sent to {{name}}',
     },
     mailbox: {
-      friends: 'Friends',
       empty: 'Nothing here yet. Send a friend a meme from your deck.',
       unread: '{{unreadCount}} unread',
+      failedSend: "A message wasn't sent",
     },
     preview: {
       laugh: '😂 Laughed at your meme',
@@ -42,14 +44,13 @@ export const chat = defineTranslations({
       zoomHint: 'Opens it full screen',
       options: 'Reply, react or report',
       reply: 'Reply',
-      report: 'Report',
-      sending: 'Sending…',
       notSent: 'Not sent',
       discard: 'Delete',
     },
     reaction: {
       react: 'React with {{emoji}}',
       remove: 'Remove your {{emoji}}',
+      byUser: 'You reacted with {{emoji}}',
       byPeer: '{{name}} reacted with {{emoji}}',
       more: 'More emoji',
       title: 'React',
@@ -75,6 +76,8 @@ export const chat = defineTranslations({
   tr: {
     findFriends: 'Arkadaş bul',
     deletedAccount: 'Silinmiş hesap',
+    newMessage: 'Yeni mesaj',
+    tabWithBadge: '{{label}}, {{badgeCount}} yeni',
     officialAccount: 'Resmî hesap',
     notificationChannel: 'Mesajlar ve kahkahalar',
     send: {
@@ -87,9 +90,9 @@ export const chat = defineTranslations({
       failed: 'Gönderilemedi: {{name}}',
     },
     mailbox: {
-      friends: 'Arkadaşlar',
       empty: 'Burası henüz boş. Destenden bir arkadaşına caps gönder.',
       unread: '{{unreadCount}} okunmamış',
+      failedSend: 'Bir mesaj gönderilemedi',
     },
     preview: {
       laugh: "😂 Caps'ine güldü",
@@ -113,14 +116,13 @@ export const chat = defineTranslations({
       zoomHint: 'Tam ekran açar',
       options: 'Yanıtla, tepki ver veya şikâyet et',
       reply: 'Yanıtla',
-      report: 'Şikâyet et',
-      sending: 'Gönderiliyor…',
       notSent: 'Gönderilemedi',
       discard: 'Sil',
     },
     reaction: {
       react: '{{emoji}} ile tepki ver',
       remove: '{{emoji}} tepkini kaldır',
+      byUser: '{{emoji}} ile tepki verdin',
       byPeer: '{{name}} {{emoji}} ile tepki verdi',
       more: 'Diğer emojiler',
       title: 'Tepki ver',
