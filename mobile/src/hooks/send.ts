@@ -73,3 +73,8 @@ export function useSendMeme(meme: Meme): (recipient: UserSummary) => void {
 
   return recipient => void sendMeme(recipient, generateUuid());
 }
+
+export function useSavedLaughs(): PagedQuery<Meme> {
+  // Every laugh changes this list, so each mount refetches.
+  return usePagedQuery('listSavedLaughs', {}, { staleTime: 0 });
+}

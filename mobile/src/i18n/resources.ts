@@ -2,8 +2,8 @@ import type { Language } from '@kikir/common';
 import { blocks } from './translations/blocks';
 import { categories } from './translations/categories';
 import { chat } from './translations/chat';
-import { deck } from './translations/deck';
 import { dates } from './translations/dates';
+import { deck } from './translations/deck';
 import { errors } from './translations/errors';
 import { friends } from './translations/friends';
 import { general } from './translations/general';
@@ -21,8 +21,8 @@ import { upload } from './translations/upload';
 const SUBJECTS = {
   blocks,
   categories,
-  chat,
   deck,
+  chat,
   dates,
   errors,
   friends,

@@ -1,6 +1,7 @@
 import type { User } from '@kikir/common';
 import type { ReactElement } from 'react';
 import { AccountEffects } from '../components/app/AccountEffects';
+import { LevelUpOverlay } from '../components/laugh/LevelUpOverlay';
 import { QueryFallback, Screen } from '../components/ui';
 import { useMeQuery } from '../hooks/account';
 import { BlockedScreen } from '../screens/BlockedScreen';
@@ -9,6 +10,7 @@ import { FriendsScreen } from '../screens/FriendsScreen';
 import { HandleScreen } from '../screens/HandleScreen';
 import { ModerationScreen } from '../screens/ModerationScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ThreadScreen } from '../screens/ThreadScreen';
 import { UploadScreen } from '../screens/UploadScreen';
 import { UserProfileScreen } from '../screens/UserProfileScreen';
 import { ZoomScreen } from '../screens/ZoomScreen';
@@ -33,6 +35,7 @@ function renderScreens({ handle, categories, role }: User): ReactElement {
         component={ZoomScreen}
         options={{ animation: 'fade' }}
       />
+      <Stack.Screen name="Thread" component={ThreadScreen} />
       <Stack.Screen name="EditCategories" component={CategoriesScreen} />
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="UserProfile" component={UserProfileScreen} />
@@ -60,6 +63,7 @@ export function SignedInStack(): ReactElement {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {renderScreens(meQuery.data)}
       </Stack.Navigator>
+      <LevelUpOverlay />
       <AccountEffects />
     </>
   );

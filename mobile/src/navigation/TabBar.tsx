@@ -5,7 +5,9 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, Touchable } from '../components/ui';
+import { AppText, Badge, Icon, Touchable } from '../components/ui';
+import { useFollowRequestCount } from '../hooks/friends';
+import { useUnreadTotal } from '../hooks/mailbox';
 import { createThemedStyles, SPACING } from '../theme';
 
 const TABS = [
@@ -22,22 +24,35 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const badgeCounts = {
+    Deck: 0,
+    Mailbox: useUnreadTotal(),
+    Profile: useFollowRequestCount(),
+  };
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon, labelKey }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'accent' : 'quietInk';
+        const label = t(labelKey);
+        const badgeCount = badgeCounts[name];
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={isSelected}
+            aria-label={
+              badgeCount > 0
+                ? t('chat.tabWithBadge', { label, badgeCount })
+                : label
+            }
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
             <Icon icon={icon} color={color} />
+            <Badge count={badgeCount} style={styles.badge} />
             <AppText variant="label" color={color} numberOfLines={1}>
-              {t(labelKey)}
+              {label}
             </AppText>
           </Touchable>
         );
@@ -60,4 +75,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: 10,
     paddingBottom: SPACING.smallGap,
   },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 4 },
 }));

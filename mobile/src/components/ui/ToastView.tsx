@@ -115,5 +115,11 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.sunken,
   },
-  actions: { flexDirection: 'row', gap: SPACING.smallGap },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.smallGap,
+  },
 }));

@@ -1,0 +1,99 @@
+import type { Message, Thread } from '@kikir/common';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PagedQuery } from '../../hooks/api';
+import { useAutoScroll } from '../../hooks/autoScroll';
+import { useMessageVisibility } from '../../hooks/messageVisibility';
+import { useTimeline } from '../../hooks/thread';
+import type { TimelineItem } from '../../services/chat/timeline';
+import { loadNextPage } from '../../services/loadNextPage';
+import { SPACING } from '../../theme';
+import { DayDivider } from './DayDivider';
+import { JumpToLatestButton } from './JumpToLatestButton';
+import { MessageRow, type MessageRowActions } from './message/MessageRow';
+import { UnsentMessageRow } from './message/UnsentMessageRow';
+import { OlderMessagesStatus } from './OlderMessagesStatus';
+
+interface MessageListProps extends MessageRowActions {
+  thread: Thread;
+  messages: readonly Message[];
+  query: PagedQuery<Message>;
+}
+
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25 };
+
+function getItemType(item: TimelineItem): string {
+  return item.type === 'message' ? item.message.kind : item.type;
+}
+
+/** Opens at the latest message, and loads older pages as the user scrolls up. */
+export function MessageList({
+  thread,
+  messages,
+  query,
+  ...rowActions
+}: MessageListProps): ReactElement {
+  const { isFarFromEnd, scrollToEnd, listProps } =
+    useAutoScroll<TimelineItem>();
+  const items = useTimeline(thread.id, messages, query.hasNextPage);
+  const setViewableIndices = useMessageVisibility(thread, items);
+
+  const lastItem = items.at(-1);
+  const lastUnsentKey = lastItem?.type === 'unsent' ? lastItem.key : null;
+  useEffect(() => {
+    if (lastUnsentKey !== null) {
+      scrollToEnd();
+    }
+  }, [lastUnsentKey, scrollToEnd]);
+
+  function renderItem({ item }: { item: TimelineItem }): ReactElement {
+    switch (item.type) {
+      case 'day':
+        return <DayDivider timestamp={item.timestamp} />;
+      case 'unsent':
+        return <UnsentMessageRow thread={thread} message={item.message} />;
+      case 'message':
+        return (
+          <MessageRow
+            thread={thread}
+            message={item.message}
+            hasLaugh={item.hasLaugh}
+            {...rowActions}
+          />
+        );
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        {...listProps}
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        ListHeaderComponent={<OlderMessagesStatus query={query} />}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={() => void loadNextPage(query)}
+        onStartReachedThreshold={1}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setViewableIndices(viewableItems.flatMap(({ index }) => index ?? []))
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      {isFarFromEnd && (
+        <JumpToLatestButton thread={thread} onPress={scrollToEnd} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: SPACING.narrowGutter },
+});

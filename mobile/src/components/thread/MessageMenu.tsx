@@ -1,0 +1,74 @@
+import type { Message, Thread } from '@kikir/common';
+import Flag from 'lucide-react-native/icons/flag';
+import Reply from 'lucide-react-native/icons/reply';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReport } from '../../hooks/reports';
+import { useAccount } from '../../hooks/services';
+import { useMessageResponses } from '../../hooks/thread';
+import { formatDay, formatTime } from '../../i18n/formatDates';
+import { canRespond } from '../../services/chat/permissions';
+import { MenuRow, Sheet } from '../ui';
+import { ReactionBar } from './reactions/ReactionBar';
+
+interface MessageMenuProps {
+  thread: Thread;
+  message: Message;
+  onReply: () => void;
+  onPickEmoji: () => void;
+  onClose: () => void;
+}
+
+/** What a long press opens. Its title is the time of the message. */
+export function MessageMenu({
+  thread,
+  message,
+  onReply,
+  onPickEmoji,
+  onClose,
+}: MessageMenuProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { userId } = useAccount();
+  const sendReport = useReport();
+  const { ownEmoji, toggleReaction } = useMessageResponses(message);
+  const sentAt = new Date(message.createdAt);
+  const day = formatDay(i18n, sentAt, new Date(), 'long');
+
+  function reportMessage(): void {
+    sendReport({ targetType: 'message', targetId: message.id });
+  }
+
+  return (
+    <Sheet title={`${day} · ${formatTime(i18n, sentAt)}`} onClose={onClose}>
+      {closeSheet => (
+        <>
+          {canRespond(thread) && (
+            <ReactionBar
+              selectedEmoji={ownEmoji}
+              onSelect={emoji => closeSheet(() => toggleReaction(emoji))}
+              onPickEmoji={() => closeSheet(onPickEmoji)}
+            />
+          )}
+          <View>
+            {thread.canSend && (
+              <MenuRow
+                icon={Reply}
+                label={t('chat.message.reply')}
+                onPress={() => closeSheet(onReply)}
+              />
+            )}
+            {message.senderId !== userId && (
+              <MenuRow
+                icon={Flag}
+                label={t('reports.report')}
+                isDestructive
+                onPress={() => closeSheet(reportMessage)}
+              />
+            )}
+          </View>
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Thread } from '@kikir/common';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { MAILBOX_QUERY_KEY } from '../services/chat/mailboxCache';
+import { type PagedQuery, usePagedQuery } from './api';
+import { useAccount } from './services';
+
+export function useThreads(): PagedQuery<Thread> {
+  return usePagedQuery('listThreads', {});
+}
+
+export function useUnreadTotal(): number {
+  const { queryClient } = useAccount();
+  // This keeps the mailbox loaded, but exposes only its threads.
+  useThreads();
+  const subscribeToCache = useCallback(
+    (listener: () => void) => queryClient.getQueryCache().subscribe(listener),
+    [queryClient],
+  );
+  return useSyncExternalStore(
+    subscribeToCache,
+    () =>
+      queryClient.getQueryData(MAILBOX_QUERY_KEY)?.pages[0]?.unreadTotal ?? 0,
+  );
+}
+
+/** Returns a stable function that opens a thread from any screen. */
+export function useOpenThread(): (threadId: string) => void {
+  const navigation = useNavigation();
+  return useCallback(
+    threadId => navigation.navigate('Thread', { threadId }, { pop: true }),
+    [navigation],
+  );
+}
