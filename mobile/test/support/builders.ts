@@ -5,6 +5,7 @@ import {
   getInitialWeight,
   getLevel,
   type Meme,
+  type Swipe,
   type User,
 } from '@kikir/common';
 
@@ -69,5 +70,15 @@ export function buildMeme(fields: Partial<Meme> = {}): Meme {
     seenCount: 0,
     createdAt: new Date().toISOString(),
     ...fields,
+  };
+}
+
+export function buildSwipe({ id: memeId }: Meme): Swipe {
+  return {
+    id: randomUUID(),
+    memeId,
+    verdict: 'laugh',
+    isExploration: false,
+    at: new Date().toISOString(),
   };
 }

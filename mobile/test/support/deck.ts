@@ -4,7 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import { createMemoryServer, type MemoryUser } from './memoryServer';
-import { advanceTime, renderApp } from './renderApp';
+import { advanceTime, pressControl, renderApp } from './renderApp';
 
 /** Opens the Deck of a new user on a server with `memeCount` memes. */
 export async function renderDeck(memeCount = 60, userFields = {}) {
@@ -36,4 +36,10 @@ export function dragTopCard(translationX: number, velocityX = 0) {
 /** Returns the swipes that the server has stored, as [meme id, verdict]. */
 export function listStoredSwipes({ record }: MemoryUser) {
   return record.swipes.map(({ memeId, verdict }) => [memeId, verdict]);
+}
+
+export async function laughAtCards(count: number) {
+  for (let index = 0; index < count; index++) {
+    await pressControl('Laugh');
+  }
 }

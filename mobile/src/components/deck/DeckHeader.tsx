@@ -1,11 +1,10 @@
-import { getActiveStreakLength, toLocalDate } from '@kikir/common';
 import Flame from 'lucide-react-native/icons/flame';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMe } from '../../hooks/account';
 import { useUndoSwipe } from '../../hooks/deck';
+import { useCurrentStreak } from '../../hooks/streak';
 import {
   createThemedStyles,
   getShadow,
@@ -24,12 +23,8 @@ export const DeckHeader = memo(function DeckHeaderView({
 }: DeckHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const me = useMe();
   const undoSwipe = useUndoSwipe();
-  const dayCount = getActiveStreakLength(
-    me,
-    toLocalDate(new Date(), me.timezone),
-  );
+  const dayCount = useCurrentStreak();
   return (
     <Header title={WORDMARK}>
       <IconButton

@@ -1,5 +1,5 @@
 import type { Card, User } from '@kikir/common';
-import { type DataTag, type QueryKey } from '@tanstack/react-query';
+import type { DataTag, QueryKey } from '@tanstack/react-query';
 import type { Account } from '../account';
 import { getQueryKey, ME_QUERY_KEY } from '../queryKeys';
 import {
@@ -19,10 +19,8 @@ export const DECK_QUERY_KEY = getQueryKey('getDeck', {}) as QueryKey as DataTag<
   DeckState
 >;
 
-/** How many cards are available offline, whenever the connection is lost. */
-export const MIN_CACHED_CARD_COUNT = 20;
-const SWIPES_PER_REFILL = 5;
-const FULL_DECK_SIZE = MIN_CACHED_CARD_COUNT + SWIPES_PER_REFILL;
+/** The server asks for a refill after at most 5 swipes, so 20 cards are always available offline. */
+const FULL_DECK_SIZE = 25;
 
 export function getPreferencesKey({ language, categories }: User): string {
   return [language, ...categories].join();
@@ -66,7 +64,7 @@ export async function fetchDeck(account: DeckAccount): Promise<DeckState> {
     FULL_DECK_SIZE -
     listVisibleCards(deckBefore, queueBefore.recentSwipes).length;
 
-  const { cards } = await api.call('getDeck', {
+  const { cards, refillInterval } = await api.call('getDeck', {
     limit,
     holding: listHeldIds(deckBefore, queueBefore).join(),
   });
@@ -87,7 +85,11 @@ export async function fetchDeck(account: DeckAccount): Promise<DeckState> {
   if (isEmpty && newSwipeCount > 0) {
     return fetchDeck(account);
   }
-  return { ...deck, isExhausted: isEmpty || cards.length < limit };
+  return {
+    ...deck,
+    refillThreshold: FULL_DECK_SIZE - refillInterval + newSwipeCount,
+    isExhausted: isEmpty || cards.length < limit,
+  };
 }
 
 /** Starts a refill, unless one is in flight. */

@@ -10,6 +10,8 @@ export interface DeckState {
   cards: readonly Card[];
   /** Memes dismissed without a verdict, oldest first. */
   skippedIds: readonly string[];
+  /** A stored swipe starts a refill once this many cards, or fewer, remain. */
+  refillThreshold: number;
   /** True when the server had no further cards at the last refill. */
   isExhausted: boolean;
   /** Identifies the categories and the language that the cards were dealt for. */
@@ -24,6 +26,7 @@ export interface SwipedCard {
 export const EMPTY_DECK: DeckState = {
   cards: [],
   skippedIds: [],
+  refillThreshold: 0,
   isExhausted: false,
   preferencesKey: '',
 };

@@ -5,8 +5,8 @@ import { RequestError } from '../requestError';
 import { removeCards, removeMutedCards } from './deckActions';
 import {
   type DeckAccount,
+  getCachedDeck,
   getRemainingCards,
-  MIN_CACHED_CARD_COUNT,
   refillDeck,
 } from './deckQuery';
 
@@ -36,7 +36,9 @@ function applySwipeResults(
   if (refusedMemeIds.length > 0) {
     removeCards(account, ({ id }) => refusedMemeIds.includes(id));
     onRefusal(new RequestError('meme_unavailable'));
-  } else if (getRemainingCards(account).length <= MIN_CACHED_CARD_COUNT) {
+  } else if (
+    getRemainingCards(account).length <= getCachedDeck(account).refillThreshold
+  ) {
     refillDeck(account);
   }
 }

@@ -3,7 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../device/types';
 import type { ApiClient } from '../apiClient';
 import { hasErrorCode, isRefusal, RequestError } from '../requestError';
-import { getNextBatch, type QueuedWrite, type SentWrite } from './queuedWrite';
+import {
+  getNextBatch,
+  type QueuedWrite,
+  type SentWrite,
+  type WriteBatch,
+} from './queuedWrite';
 import { appendWrite, EMPTY_QUEUE, type QueueState } from './queueState';
 import type { QueueStorage } from './queueStorage';
 
@@ -73,12 +78,8 @@ export async function openOfflineQueue(
     return saved;
   }
 
-  /** Returns false when there is nothing to send now. */
-  async function sendNextBatch(): Promise<boolean> {
-    const batch = getNextBatch(store.getState().writes);
-    if (!batch || isClosed || !onlineManager.isOnline()) {
-      return false;
-    }
+  /** Returns false when sending must stop for now. */
+  async function sendBatch(batch: WriteBatch): Promise<boolean> {
     let result: WriteResult;
     try {
       result = await sendWrite(api, batch.write);
@@ -106,12 +107,12 @@ export async function openOfflineQueue(
     if (activeFlush) {
       return activeFlush;
     }
-    const isEmpty = store.getState().writes.length === 0;
-    if (isEmpty) {
-      return Promise.resolve(true);
+    const batch = getNextBatch(store.getState().writes);
+    if (!batch || isClosed || !onlineManager.isOnline()) {
+      return Promise.resolve(batch === undefined);
     }
     clearTimeout(retryTimer);
-    activeFlush = sendNextBatch()
+    activeFlush = sendBatch(batch)
       .finally(() => {
         activeFlush = undefined;
       })

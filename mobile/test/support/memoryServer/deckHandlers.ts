@@ -54,6 +54,7 @@ export const deckHandlers: Handlers = {
       .filter(meme => isEligible(meme, caller) && !holding.includes(meme.id))
       .slice(0, limit)
       .map(meme => ({ ...meme, isExploration: false, reason: 'category' })),
+    refillInterval: 5,
   }),
 
   recordSwipes({ swipes }, caller, { memes }) {

@@ -98,6 +98,16 @@ export function createMemoryTransport(server: MemoryServer) {
       sockets.forEach(socket => socket.setReachable(value));
     },
 
+    /** Lets the server handle requests to `name`, but delays each response until the returned function is called. */
+    holdResponses(name: RouteName) {
+      const deliveries = [];
+      interceptors[name] = respond => {
+        const output = respond();
+        return new Promise(resolve => deliveries.push(() => resolve(output)));
+      };
+      return () => deliveries.splice(0).forEach(deliver => deliver());
+    },
+
     /** Returns the input of each request to the route `name`, oldest first. */
     listRequests: (name: RouteName) =>
       requests
