@@ -9,6 +9,10 @@ export function useThreads(): PagedQuery<Thread> {
   return usePagedQuery('listThreads', {});
 }
 
+export function useUnreadCount(thread: Thread): number {
+  return thread.unread[useAccount().userId] ?? 0;
+}
+
 export function useUnreadTotal(): number {
   const { queryClient } = useAccount();
   // This keeps the mailbox loaded, but exposes only its threads.

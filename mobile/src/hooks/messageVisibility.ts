@@ -6,15 +6,16 @@ import { registerMessagesOnScreen } from '../services/chat/messagesOnScreen';
 import type { TimelineItem } from '../services/chat/timeline';
 import { useIsOnline } from './connectivity';
 import { useIsForeground } from './foreground';
+import { useUnreadCount } from './mailbox';
 import { useAccount } from './services';
 
 const MAX_RETRY_COUNT = 5;
 
 /** Moves the read marker to `messageId` while the thread has unread messages. */
 function useReadMarker(thread: Thread, messageId: string | undefined): void {
-  const { api, userId } = useAccount();
+  const { api } = useAccount();
   const isOnline = useIsOnline();
-  const hasUnread = Boolean(thread.unread[userId]);
+  const hasUnread = useUnreadCount(thread) > 0;
   const { mutate: markRead } = useMutation({
     mutationFn: (id: string) =>
       api.call('markThreadRead', { threadId: thread.id, messageId: id }),

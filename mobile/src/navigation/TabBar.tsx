@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppText, Badge, Icon, Touchable } from '../components/ui';
 import { useFollowRequestCount } from '../hooks/friends';
 import { useUnreadTotal } from '../hooks/mailbox';
+import { appendBadgeCount } from '../i18n/appendBadgeCount';
 import { createThemedStyles, SPACING } from '../theme';
 
 const TABS = [
@@ -41,11 +42,7 @@ export function TabBar({
             key={name}
             role="tab"
             aria-selected={isSelected}
-            aria-label={
-              badgeCount > 0
-                ? t('chat.tabWithBadge', { label, badgeCount })
-                : label
-            }
+            aria-label={appendBadgeCount(t, label, badgeCount)}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >

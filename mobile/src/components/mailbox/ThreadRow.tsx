@@ -2,9 +2,8 @@ import type { Thread } from '@kikir/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useOpenThread } from '../../hooks/mailbox';
+import { useOpenThread, useUnreadCount } from '../../hooks/mailbox';
 import { useUnsentMessages } from '../../hooks/outbox';
-import { useAccount } from '../../hooks/services';
 import { describePreview, getPeerName } from '../../i18n/describeThread';
 import { formatAge } from '../../i18n/formatDates';
 import { SPACING } from '../../theme';
@@ -20,7 +19,7 @@ interface ThreadRowProps {
 export function ThreadRow({ thread, now }: ThreadRowProps): ReactElement {
   const { t, i18n } = useTranslation();
   const openThread = useOpenThread();
-  const unreadCount = thread.unread[useAccount().userId] ?? 0;
+  const unreadCount = useUnreadCount(thread);
   const hasUnread = unreadCount > 0;
   const hasFailedSend = useUnsentMessages(thread.id).some(
     ({ status }) => status === 'failed',

@@ -3,7 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccount } from '../../hooks/services';
+import { useUnreadCount } from '../../hooks/mailbox';
+import { appendBadgeCount } from '../../i18n/appendBadgeCount';
 import { SPACING } from '../../theme';
 import { Badge, IconButton } from '../ui';
 
@@ -17,15 +18,15 @@ export function JumpToLatestButton({
   onPress,
 }: JumpToLatestButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { userId } = useAccount();
+  const unreadCount = useUnreadCount(thread);
   return (
     <View style={styles.container}>
       <IconButton
         icon={ChevronDown}
-        label={t('chat.thread.jumpToLatest')}
+        label={appendBadgeCount(t, t('chat.thread.jumpToLatest'), unreadCount)}
         onPress={onPress}
       />
-      <Badge count={thread.unread[userId] ?? 0} style={styles.badge} />
+      <Badge count={unreadCount} style={styles.badge} />
     </View>
   );
 }

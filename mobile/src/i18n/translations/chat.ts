@@ -5,7 +5,7 @@ export const chat = defineTranslations({
     findFriends: 'Find friends',
     deletedAccount: 'Deleted account',
     newMessage: 'New message',
-    tabWithBadge: '{{label}}, {{badgeCount}} new',
+    labelWithBadge: '{{label}}, {{badgeCount}} new',
     officialAccount: 'Official account',
     notificationChannel: 'Messages and laughs',
     send: {
@@ -77,7 +77,7 @@ export const chat = defineTranslations({
     findFriends: 'Arkadaş bul',
     deletedAccount: 'Silinmiş hesap',
     newMessage: 'Yeni mesaj',
-    tabWithBadge: '{{label}}, {{badgeCount}} yeni',
+    labelWithBadge: '{{label}}, {{badgeCount}} yeni',
     officialAccount: 'Resmî hesap',
     notificationChannel: 'Mesajlar ve kahkahalar',
     send: {
