@@ -38,3 +38,13 @@ body,
   width: 100%;
   height: 100%;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
