@@ -8,7 +8,10 @@ import { trainModel } from './services/taste/training/trainModel';
 import type { Settings } from './settings';
 
 await runCommand(async () => {
-  os.setPriority(os.constants.priority.PRIORITY_LOW);
+  // Requests go first. A larger value is a lower priority, and raising one needs privileges.
+  os.setPriority(
+    Math.max(os.getPriority(), os.constants.priority.PRIORITY_BELOW_NORMAL),
+  );
   const [settings] = (await once(process, 'message')) as [Settings];
   const database = createDatabase(settings, createLogger(settings.logLevel));
   const summary = await trainModel(database);
