@@ -1,6 +1,6 @@
 import type { Page, RouteOutput } from '@kikir/common';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { MAILBOX_QUERY_KEY } from './chat/mailboxCache';
+import { cacheUnreadTotal, MAILBOX_QUERY_KEY } from './chat/mailboxCache';
 import { getItems, mapPageItems } from './chat/pages';
 import {
   getPagedQueryKey,
@@ -25,12 +25,15 @@ function removeListItems<Name extends PagedRouteName>(
 }
 
 function removeThread(queryClient: QueryClient, peerId: string): void {
-  const threadId = getItems(queryClient.getQueryData(MAILBOX_QUERY_KEY)).find(
-    thread => thread.peer?.id === peerId,
-  )?.id;
-  if (threadId === undefined) {
+  const mailbox = queryClient.getQueryData(MAILBOX_QUERY_KEY);
+  const thread = getItems(mailbox).find(({ peer }) => peer?.id === peerId);
+  if (!thread) {
     return;
   }
+  const { id: threadId, unread } = thread;
+  const [unreadCount = 0] = Object.values(unread);
+  const unreadTotal = mailbox?.pages[0]?.unreadTotal ?? 0;
+  cacheUnreadTotal(queryClient, unreadTotal - unreadCount);
   removeListItems(queryClient, 'listThreads', ({ id }) => id === threadId);
   queryClient.removeQueries({
     queryKey: getQueryKey('getThread', { threadId }),

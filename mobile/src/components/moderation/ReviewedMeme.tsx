@@ -20,7 +20,7 @@ export function ReviewedMeme({ meme }: ReviewedMemeProps): ReactElement {
   return (
     <View>
       <Touchable
-        accessibilityHint={t('moderation.zoomHint')}
+        accessibilityHint={t('deck.zoomHint')}
         onPress={() => navigation.navigate('Zoom', { meme })}
         style={styles.frame}
       >

@@ -2,8 +2,8 @@ import type { StaffAction } from '@kikir/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLanguage } from '../../hooks/language';
 import { useStaffCommand } from '../../hooks/moderation';
+import { formatDay, formatTime } from '../../i18n/formatDates';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { MemeImage } from '../meme/MemeImage';
 import { AppText, Avatar, Button, Surface } from '../ui';
@@ -13,21 +13,14 @@ interface StaffActionRowProps {
 }
 
 const THUMBNAIL_SIZE = 56;
-const TIME_FORMAT: Intl.DateTimeFormatOptions = {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  hour: '2-digit',
-  minute: '2-digit',
-};
 
 export function StaffActionRow({ action }: StaffActionRowProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const language = useLanguage();
   const unhideMeme = useStaffCommand('unhideMeme');
   const unsuspendUser = useStaffCommand('unsuspendUser');
   const { kind, meme, user, staffHandle, canUndo, createdAt } = action;
+  const date = new Date(createdAt);
   const title = t(`moderation.actions.${kind}`);
 
   function undoAction(): void {
@@ -52,7 +45,8 @@ export function StaffActionRow({ action }: StaffActionRowProps): ReactElement {
               : t('moderation.actor', { staffHandle })}
           </AppText>
           <AppText variant="secondary" color="quietInk">
-            {new Date(createdAt).toLocaleString(language, TIME_FORMAT)}
+            {formatDay(i18n, date, new Date(), 'long')} ·{' '}
+            {formatTime(i18n, date)}
           </AppText>
         </View>
       </View>

@@ -29,7 +29,7 @@ export function StreakCards(): ReactElement {
       {cards.map(({ icon, label, dayCount }) => (
         <Surface key={label} style={styles.card}>
           <Icon icon={icon} color="streak" size={24} />
-          <View accessible>
+          <View accessible aria-label={`${label}: ${dayCount}`}>
             <AppText style={TITLE_STYLES.small}>{dayCount}</AppText>
             <AppText variant="secondary" color="quietInk">
               {label}

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUploads } from '../../hooks/uploads';
+import { loadNextPage } from '../../services/loadNextPage';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { MemeImage } from '../meme/MemeImage';
 import { AppText, Button, Icon, QueryFallback, Touchable } from '../ui';
@@ -65,7 +66,7 @@ export function UploadGrid(): ReactElement {
           variant="tinted"
           size="small"
           isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
+          onPress={() => void loadNextPage(query)}
         />
       )}
       {openedUpload && (

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/api';
+import { loadNextPage } from '../../services/loadNextPage';
 import { SPACING } from '../../theme';
 import { QueryFallback } from './QueryFallback';
 
@@ -26,36 +27,43 @@ export function PagedList<Item>({
     void query.refetch().then(() => setIsRefreshing(false));
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
-
   if (!query.data) {
     return <QueryFallback query={query} />;
   }
+  const refreshProps = {
+    refreshing: isRefreshing && query.isFetching,
+    onRefresh: refreshList,
+  };
   if (query.data.length === 0) {
-    return emptyState;
+    return (
+      <ScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.emptyContent}
+      >
+        {emptyState}
+      </ScrollView>
+    );
   }
   const nextPageQuery = {
     error: query.error,
     fetchStatus: query.fetchStatus,
-    refetch: loadNextPage,
+    refetch: () => loadNextPage(query),
   };
   return (
     <FlashList
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item }) => (
-        <View style={styles.item}>{renderItem(item)}</View>
+        <View testID="list-item" style={styles.item}>
+          {renderItem(item)}
+        </View>
       )}
       ListFooterComponent={
         query.hasNextPage ? <QueryFallback query={nextPageQuery} /> : null
       }
-      onEndReached={loadNextPage}
-      refreshing={isRefreshing && query.isFetching}
-      onRefresh={refreshList}
+      onEndReached={() => void loadNextPage(query)}
+      {...refreshProps}
       // Otherwise a new first item appears above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -67,5 +75,6 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingVertical: SPACING.smallGap },
+  emptyContent: { flexGrow: 1 },
   item: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gap },
 });

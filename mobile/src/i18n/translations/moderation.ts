@@ -17,7 +17,6 @@ export const moderation = defineTranslations({
     reject: 'Reject',
     rejectTitle: 'Why reject it?',
     repostMatch: 'Looks like a repost of this meme',
-    zoomHint: 'Opens the meme at full size',
     actions: {
       approve: 'Upload approved',
       reject: 'Upload rejected',
@@ -46,7 +45,6 @@ export const moderation = defineTranslations({
     reject: 'Reddet',
     rejectTitle: 'Neden reddediyorsun?',
     repostMatch: "Şu caps'in tekrarı gibi görünüyor",
-    zoomHint: "Caps'i tam boyutta açar",
     actions: {
       approve: 'Yükleme onaylandı',
       reject: 'Yükleme reddedildi',

@@ -2,6 +2,8 @@ import { buildMeme, buildWeights } from '../builders';
 import { type Handlers, RouteError, toPage } from './records';
 
 export const accountHandlers: Handlers = {
+  getServerInfo: () => ({ contactEmail: 'support@kikir.example' }),
+
   getMe: (_input, { user }) => user,
 
   updateMe: (fields, { user }) => Object.assign(user, fields),
