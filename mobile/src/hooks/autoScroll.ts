@@ -4,8 +4,9 @@ import type { NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 interface AutoScroll<Item> {
-  /** True when more than one viewport of content lies below the visible part. */
-  isFarFromEnd: boolean;
+  /** False from when the user scrolls up until the end is reached again. */
+  isAtEnd: boolean;
+  isItemBottomVisible: (index: number) => boolean;
   scrollToEnd: () => void;
   listProps: Pick<
     FlashListProps<Item>,
@@ -13,7 +14,7 @@ interface AutoScroll<Item> {
   > & { ref: Ref<FlashListRef<Item>> };
 }
 
-const END_TOLERANCE = 24;
+const EDGE_TOLERANCE = 24;
 
 /**
  * Keeps a list at its end as its content or the keyboard changes its size, until the user scrolls up.
@@ -22,13 +23,15 @@ const END_TOLERANCE = 24;
 export function useAutoScroll<Item>(): AutoScroll<Item> {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Item>>(null);
-  const isEnabledRef = useRef(true);
   const offsetRef = useRef(0);
   const contentHeightRef = useRef(0);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  // A size change can follow a scroll event before the next render.
+  const isAtEndRef = useRef(true);
 
   const scrollToEnd = useCallback(() => {
-    isEnabledRef.current = true;
+    isAtEndRef.current = true;
+    setIsAtEnd(true);
     listRef.current?.scrollToEnd({ animated: !isMotionReduced });
   }, [isMotionReduced]);
 
@@ -40,31 +43,44 @@ export function useAutoScroll<Item>(): AutoScroll<Item> {
     const isScrollingUp =
       contentOffset.y < offsetRef.current &&
       Math.abs(contentSize.height - contentHeightRef.current) < 1;
-    if (distanceToEnd <= END_TOLERANCE) {
-      isEnabledRef.current = true;
+    if (distanceToEnd <= EDGE_TOLERANCE) {
+      isAtEndRef.current = true;
     } else if (isScrollingUp) {
-      isEnabledRef.current = false;
+      isAtEndRef.current = false;
     }
     offsetRef.current = contentOffset.y;
-    setIsFarFromEnd(
-      !isEnabledRef.current && distanceToEnd > layoutMeasurement.height,
+    setIsAtEnd(isAtEndRef.current);
+  }
+
+  function isItemBottomVisible(index: number): boolean {
+    const list = listRef.current;
+    const layout = list?.getLayout(index);
+    if (!list || !layout) {
+      return false;
+    }
+    const bottom =
+      list.getFirstItemOffset() + layout.y + layout.height - offsetRef.current;
+    return (
+      bottom > EDGE_TOLERANCE &&
+      bottom < list.getWindowSize().height + EDGE_TOLERANCE
     );
   }
 
   return {
-    isFarFromEnd,
+    isAtEnd,
+    isItemBottomVisible,
     scrollToEnd,
     listProps: {
       ref: listRef,
       onScroll: event => handleScroll(event.nativeEvent),
       onContentSizeChange(_width, height) {
         contentHeightRef.current = height;
-        if (isEnabledRef.current) {
+        if (isAtEndRef.current) {
           scrollToEnd();
         }
       },
       onLayout() {
-        if (isEnabledRef.current) {
+        if (isAtEndRef.current) {
           listRef.current?.scrollToEnd({ animated: false });
         }
       },

@@ -1,9 +1,11 @@
 import type { Thread } from '@kikir/common';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
-import { registerMessagesOnScreen } from '../services/chat/messagesOnScreen';
-import type { TimelineItem } from '../services/chat/timeline';
+import { useEffect } from 'react';
+import {
+  type BadgeVisibilityCheck,
+  registerBadgeVisibility,
+} from '../services/laughs/badgeVisibility';
 import { useIsOnline } from './connectivity';
 import { useIsForeground } from './foreground';
 import { useUnreadCount } from './mailbox';
@@ -11,10 +13,21 @@ import { useAccount } from './services';
 
 const MAX_RETRY_COUNT = 5;
 
-/** Moves the read marker to `messageId` while the thread has unread messages. */
-function useReadMarker(thread: Thread, messageId: string | undefined): void {
+/** True on the top screen of a foreground app. */
+function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return isFocused && isForeground;
+}
+
+/** Moves the read marker to `messageId` while the screen is visible. */
+export function useReadMarker(
+  thread: Thread,
+  messageId: string | undefined,
+): void {
   const { api } = useAccount();
   const isOnline = useIsOnline();
+  const isScreenVisible = useIsScreenVisible();
   const hasUnread = useUnreadCount(thread) > 0;
   const { mutate: markRead } = useMutation({
     mutationFn: (id: string) =>
@@ -22,30 +35,17 @@ function useReadMarker(thread: Thread, messageId: string | undefined): void {
     retry: MAX_RETRY_COUNT,
   });
   useEffect(() => {
-    if (messageId !== undefined && hasUnread && isOnline) {
+    if (messageId !== undefined && hasUnread && isScreenVisible && isOnline) {
       markRead(messageId);
     }
-  }, [markRead, messageId, hasUnread, isOnline]);
+  }, [markRead, messageId, hasUnread, isScreenVisible, isOnline]);
 }
 
-/**
- * Returns a function that takes the ascending indices of the `items` in the viewport.
- * Those messages count as read only while the thread is the top screen of a foreground app.
- */
-export function useMessageVisibility(
-  thread: Thread,
-  items: readonly TimelineItem[],
-): (viewableIndices: number[]) => void {
-  const [viewableIndices, setViewableIndices] = useState<number[]>([]);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const visibleIndices = isFocused && isForeground ? viewableIndices : [];
-  const messageIds = visibleIndices.flatMap(index => {
-    const item = items[index];
-    return item?.type === 'message' ? item.message.id : [];
-  });
-
-  useEffect(() => registerMessagesOnScreen(messageIds));
-  useReadMarker(thread, messageIds.at(-1));
-  return setViewableIndices;
+/** Tells the laugh toast which laugh badges the user can see. */
+export function useBadgeVisibility(isInViewport: BadgeVisibilityCheck): void {
+  const isScreenVisible = useIsScreenVisible();
+  useEffect(
+    () => (isScreenVisible ? registerBadgeVisibility(isInViewport) : undefined),
+    [isScreenVisible, isInViewport],
+  );
 }

@@ -4,7 +4,10 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/api';
 import { useAutoScroll } from '../../hooks/autoScroll';
-import { useMessageVisibility } from '../../hooks/messageVisibility';
+import {
+  useBadgeVisibility,
+  useReadMarker,
+} from '../../hooks/messageVisibility';
 import { useTimeline } from '../../hooks/thread';
 import type { TimelineItem } from '../../services/chat/timeline';
 import { loadNextPage } from '../../services/loadNextPage';
@@ -22,7 +25,6 @@ interface MessageListProps extends MessageRowActions {
 }
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 25 };
 
 function getItemType(item: TimelineItem): string {
   return item.type === 'message' ? item.message.kind : item.type;
@@ -35,10 +37,13 @@ export function MessageList({
   query,
   ...rowActions
 }: MessageListProps): ReactElement {
-  const { isFarFromEnd, scrollToEnd, listProps } =
+  const { isAtEnd, isItemBottomVisible, scrollToEnd, listProps } =
     useAutoScroll<TimelineItem>();
   const items = useTimeline(thread.id, messages, query.hasNextPage);
-  const setViewableIndices = useMessageVisibility(thread, items);
+  useReadMarker(thread, isAtEnd ? messages[0]?.id : undefined);
+  useBadgeVisibility(messageId =>
+    isItemBottomVisible(items.findIndex(({ key }) => key === messageId)),
+  );
 
   const lastItem = items.at(-1);
   const lastUnsentKey = lastItem?.type === 'unsent' ? lastItem.key : null;
@@ -78,17 +83,11 @@ export function MessageList({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={() => void loadNextPage(query)}
         onStartReachedThreshold={1}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setViewableIndices(viewableItems.flatMap(({ index }) => index ?? []))
-        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {isFarFromEnd && (
-        <JumpToLatestButton thread={thread} onPress={scrollToEnd} />
-      )}
+      {!isAtEnd && <JumpToLatestButton thread={thread} onPress={scrollToEnd} />}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { getLevelProgress } from '@kikir/common';
 import type { TFunction } from 'i18next';
 import type { AppServices } from '../appServices';
-import { isMessageOnScreen } from '../chat/messagesOnScreen';
+import { isBadgeVisible } from './badgeVisibility';
 import { type LaughBatch, mergeBatches, omitLaughs } from './laughBatch';
 
 function describeLaughs(
@@ -49,9 +49,8 @@ export function createLaughToast(
   let visibleBatch: LaughBatch | undefined;
 
   return batch => {
-    // A message on screen displays its own badge.
     const newBatch = omitLaughs(batch, laugh =>
-      isMessageOnScreen(laugh.messageId),
+      isBadgeVisible(laugh.messageId),
     );
     const [newestLaugh] = newBatch.laughs;
     if (!newestLaugh) {
