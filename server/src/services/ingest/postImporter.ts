@@ -2,7 +2,8 @@ import type { Category } from '@kikir/common';
 import pLimit from 'p-limit';
 import type { ServerContext } from '../../context';
 import { INGEST_POLICY, InvalidImageError } from '../media/inspectImage';
-import { prepareMemeImage } from '../memes/memeImage';
+import { type MemeImage, prepareMemeImage } from '../memes/memeImage';
+import { canBeSameImage } from '../memes/reposts/findOriginal';
 import { RequestError, ResponseTooLargeError } from './requestError';
 import type { ParsedPost, SourcePost } from './source';
 import {
@@ -37,8 +38,24 @@ function findRefusalReason(error: unknown): string | undefined {
 export function createPostImporter(context: ServerContext): PostImporter {
   const { database, httpClient, logger } = context;
   const limitDownloads = pLimit(CONCURRENT_DOWNLOAD_COUNT);
-  const runSerially = pLimit(1);
   const claimedUris = new Set<string>();
+  const activeStores = new Map<MemeImage, Promise<string>>();
+
+  /** Two copies that were stored concurrently would not find each other. */
+  function storeAfterSimilarPosts(
+    post: SourcePost,
+    category: Category,
+    image: MemeImage,
+  ): Promise<string> {
+    const similarStores = [...activeStores]
+      .filter(([other]) => canBeSameImage(other.fingerprint, image.fingerprint))
+      .map(([, store]) => store);
+    const store = Promise.allSettled(similarStores)
+      .then(() => storePost(context, post, category, image))
+      .finally(() => activeStores.delete(image));
+    activeStores.set(image, store);
+    return store;
+  }
 
   async function importNewPost(
     post: SourcePost,
@@ -46,13 +63,13 @@ export function createPostImporter(context: ServerContext): PostImporter {
   ): Promise<string> {
     const memeId = await findCrossPostedMemeId(database, post);
     if (memeId) {
-      await runSerially(storeRepost, database, post, memeId);
+      await storeRepost(database, post, memeId);
       return 'repost';
     }
     try {
       const data = await httpClient.downloadImage(post.imageUrl);
       const image = await prepareMemeImage(data, INGEST_POLICY);
-      return await runSerially(storePost, context, post, category, image);
+      return await storeAfterSimilarPosts(post, category, image);
     } catch (error) {
       const refusalReason = findRefusalReason(error);
       if (refusalReason) {

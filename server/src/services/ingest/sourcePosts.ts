@@ -79,6 +79,10 @@ export function storeRepost(
   memeId: string,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
+    await transaction.execute(
+      'SELECT FROM memes WHERE id = $1 FOR NO KEY UPDATE',
+      [memeId],
+    );
     await insertSourcePost(transaction, post, memeId);
     const laterCreditedPost = await transaction.queryRow(
       `SELECT 1 FROM memes JOIN source_posts ON source_posts.uri = memes.source_uri
@@ -91,7 +95,7 @@ export function storeRepost(
   });
 }
 
-/** Stores `post` as a new meme, unless `image` repeats one. Calls must not overlap. */
+/** Stores `post` as a new meme, unless `image` repeats one. */
 export async function storePost(
   context: ServerContext,
   post: SourcePost,

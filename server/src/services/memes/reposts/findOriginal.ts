@@ -11,11 +11,21 @@ interface Candidate extends OriginalMeme {
   thumbnailDistance: number;
 }
 
-const MAX_THUMBNAIL_DISTANCE = 32;
+const MAX_THUMBNAIL_DISTANCE = 20;
 /** Stricter, because without the file there is no finer comparison. */
-const MAX_ERASED_THUMBNAIL_DISTANCE = 8;
+const MAX_ERASED_THUMBNAIL_DISTANCE = 12;
 /** Bounds the work for a template that thousands of memes share. */
 const MAX_CANDIDATE_COUNT = 3;
+
+export function canBeSameImage(
+  first: Fingerprint,
+  second: Fingerprint,
+): boolean {
+  return (
+    getThumbnailDistance(first.thumbnail, second.thumbnail) <=
+    MAX_THUMBNAIL_DISTANCE
+  );
+}
 
 /** Returns the stored memes that most resemble `fingerprint`, closest first. */
 async function findCandidates(

@@ -50,9 +50,9 @@ export async function computeFingerprint(data: Buffer): Promise<Fingerprint> {
 
 /** Returns the largest difference between corresponding pixels, from 0 to 255. */
 export function getThumbnailDistance(first: Buffer, second: Buffer): number {
-  return first.reduce(
-    (distance, value, index) =>
-      Math.max(distance, Math.abs(value - second[index]!)),
-    0,
-  );
+  let distance = 0;
+  for (let index = 0; index < first.length; index++) {
+    distance = Math.max(distance, Math.abs(first[index]! - second[index]!));
+  }
+  return distance;
 }

@@ -24,7 +24,7 @@ function countBits(word: number): number {
   return Math.imul(bytes, 0x01010101) >>> 24;
 }
 
-/** Call this last in `transaction`: it holds a lock until commit, so that no index skips a sequence. */
+/** Holds a lock until `transaction` commits, so that no index skips a sequence. */
 export async function insertFingerprint(
   transaction: Queryable,
   memeId: string,
