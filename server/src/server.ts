@@ -60,10 +60,12 @@ export async function startServer(
   const httpServer = http.createServer(HTTP_TIMEOUTS_MS, createApp(context));
   context.realtime.attach(httpServer);
   await bindServer(httpServer, context.settings);
+  const stopCatalogPolling = context.catalogReplica.startPolling();
 
   return {
     context,
     async stop() {
+      stopCatalogPolling();
       const drained = drainServer(httpServer);
       context.realtime.closeTransports();
       await drained;

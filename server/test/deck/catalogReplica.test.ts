@@ -12,8 +12,8 @@ import { createUser } from '../support/users';
 const server = await setUpDeckServer();
 const { database, context } = server;
 
-async function createOtherReplica() {
-  const replica = createCatalogReplica(database, context.logger);
+async function createOtherReplica(queryable = database) {
+  const replica = createCatalogReplica(queryable, context.logger);
   await replica.getCurrent();
   return {
     async countMemes() {
@@ -76,9 +76,10 @@ test('a cascading delete removes the meme from the catalog', async () => {
 });
 
 test('a change survives a synchronization that fails halfway', async () => {
-  const replica = await createOtherReplica();
+  const failingDatabase = { ...database };
+  const replica = await createOtherReplica(failingDatabase);
   await createMeme(server);
-  vi.spyOn(database, 'queryRows').mockRejectedValueOnce(
+  vi.spyOn(failingDatabase, 'queryRows').mockRejectedValueOnce(
     new Error('connection lost'),
   );
   await expect(replica.countMemes()).rejects.toThrow('connection lost');

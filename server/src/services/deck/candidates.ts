@@ -22,9 +22,8 @@ export interface Candidate {
   score: number;
 }
 
-type MemeFilter = (meme: RatedMeme) => boolean;
+export const CANDIDATES_PER_CATEGORY = 300;
 
-const CANDIDATES_PER_CATEGORY = 300;
 /** Breaks near-ties, so that friends reach the common memes that a soulmate needs. */
 const FRIEND_BONUS = 0.01;
 
@@ -41,7 +40,7 @@ export class CandidateSource {
       listObservations(history, catalog),
       catalog.meanLaughRate,
     );
-    this.excludedOrdinals = new OrdinalSet()
+    this.excludedOrdinals = new OrdinalSet(catalog.maxOrdinal)
       .addAll(history.ordinals)
       .addAll(viewer.heldOrdinals)
       .addAll(viewer.excludedOrdinals);
@@ -49,20 +48,20 @@ export class CandidateSource {
     this.friendOrdinals = new Set(viewer.friendOrdinals);
   }
 
-  /**
-   * Returns at least `minCount` candidates if that many exist. Each partition
-   * gets an equal share, so that a small community competes with the large ones.
-   */
-  listCandidates(
-    category: Category,
-    minCount: number,
-    isIncluded: MemeFilter = () => true,
-  ): Candidate[] {
-    const partitions = this.listPartitions(category);
-    const share = Math.ceil(CANDIDATES_PER_CATEGORY / partitions.length);
-    return partitions.flatMap(partition =>
-      this.scanPartition(partition, Math.max(share, minCount), isIncluded),
+  /** Returns about `count` candidates, and none only if the category is exhausted. */
+  listCandidates(category: Category, count: number): Candidate[] {
+    return this.scanPartitions(this.listPartitions(category), count);
+  }
+
+  listTrialCandidates(category: Category, count: number): Candidate[] {
+    const partitions = this.listPartitions(category).filter(
+      partition => partition.isOnTrial,
     );
+    return this.scanPartitions(partitions, count);
+  }
+
+  excludeMeme(ordinal: number): void {
+    this.excludedOrdinals.addAll([ordinal]);
   }
 
   private listPartitions(category: Category): Partition[] {
@@ -70,35 +69,36 @@ export class CandidateSource {
     return catalog
       .listPartitions(category)
       .filter(
-        ({ isTurkish, communityHash }) =>
+        ({ ordinals, isTurkish, communityHash }) =>
+          ordinals.length > 0 &&
           (!isTurkish || viewer.language === 'tr') &&
           !viewer.excludedCommunityHashes.includes(communityHash),
       );
   }
 
-  private scanPartition(
-    { ordinals }: Partition,
-    limit: number,
-    isIncluded: MemeFilter,
+  /** Each partition gets an equal share of `count`, so that a small community competes with the large ones. */
+  private scanPartitions(
+    partitions: readonly Partition[],
+    count: number,
   ): Candidate[] {
     const candidates: Candidate[] = [];
-    for (const ordinal of ordinals) {
-      if (this.excludedOrdinals.has(ordinal)) {
-        continue;
-      }
-      const meme = this.state.catalog.getMeme(ordinal);
-      if (
-        isIncluded(meme) &&
-        !this.excludedCreatorHashes.has(meme.creatorHash)
-      ) {
-        const bonus = this.friendOrdinals.has(ordinal) ? FRIEND_BONUS : 0;
-        candidates.push({ meme, score: scoreMeme(this.profile, meme) + bonus });
-      }
-      if (candidates.length === limit) {
-        break;
+    for (const { ordinals } of partitions) {
+      const targetLength = candidates.length + count / partitions.length;
+      let index = this.excludedOrdinals.findAbsentIndex(ordinals, 0);
+      while (index < ordinals.length && candidates.length < targetLength) {
+        const meme = this.state.catalog.getMeme(ordinals[index]!);
+        if (!this.excludedCreatorHashes.has(meme.creatorHash)) {
+          candidates.push(this.toCandidate(meme));
+        }
+        index = this.excludedOrdinals.findAbsentIndex(ordinals, index + 1);
       }
     }
     return candidates;
+  }
+
+  private toCandidate(meme: RatedMeme): Candidate {
+    const bonus = this.friendOrdinals.has(meme.ordinal) ? FRIEND_BONUS : 0;
+    return { meme, score: scoreMeme(this.profile, meme) + bonus };
   }
 }
 

@@ -2,13 +2,14 @@ import type { CardReason, Category } from '@kikir/common';
 import type { RatedMeme } from '../taste/model';
 import {
   type Candidate,
+  CANDIDATES_PER_CATEGORY,
   CandidateSource,
   type DeckState,
   findBestCandidate,
 } from './candidates';
 import { getCardReason } from './cardReason';
 import { CardSequence } from './cardSequence';
-import { fillSlots, type Slot } from './slots';
+import { fillSlots, getDrawProbability, type Slot } from './slots';
 
 export interface DealtCard {
   ordinal: number;
@@ -16,23 +17,17 @@ export interface DealtCard {
   reason: CardReason;
 }
 
-/** A meme is on trial until it has this many swipes. */
-const TRIAL_SWIPE_COUNT = 20;
-
-function isOnTrial({ seenCount }: RatedMeme): boolean {
-  return seenCount < TRIAL_SWIPE_COUNT;
-}
+/** How many memes one deck scores at first. The categories share them by weight. */
+const CANDIDATES_PER_DECK = 1000;
+const CANDIDATES_PER_TRIAL = 50;
 
 /** Selects the meme of each slot of one deck. */
 class CardSelector {
   private readonly source: CandidateSource;
   private readonly sequence: CardSequence;
-  private readonly candidatesByCategory = new Map<Category, Candidate[]>();
+  private readonly shortlists = new Map<Category, Candidate[]>();
 
-  constructor(
-    state: DeckState,
-    private readonly cardCount: number,
-  ) {
+  constructor(private readonly state: DeckState) {
     this.source = new CandidateSource(state);
     this.sequence = new CardSequence(
       this.source.profile.observations.map(({ meme }) => meme),
@@ -60,6 +55,7 @@ class CardSelector {
 
   private dealMeme(meme: RatedMeme, reason: CardReason): DealtCard {
     this.sequence.appendMeme(meme);
+    this.source.excludeMeme(meme.ordinal);
     return {
       ordinal: meme.ordinal,
       isExploration: reason === 'exploration',
@@ -69,26 +65,48 @@ class CardSelector {
 
   /** Uploads go first: they have no upvotes, so their prior alone would rarely get them dealt. */
   private findTrialMeme(category: Category): RatedMeme | undefined {
-    const candidates = this.source
-      .listCandidates(category, this.cardCount, isOnTrial)
-      .filter(({ meme }) => this.sequence.canAppend(meme));
+    const candidates = this.source.listTrialCandidates(
+      category,
+      CANDIDATES_PER_TRIAL,
+    );
     const uploads = candidates.filter(({ meme }) => meme.isUpload);
-    return this.findBestMeme(uploads) ?? this.findBestMeme(candidates);
+    return (
+      this.findAppendableMeme(uploads) ?? this.findAppendableMeme(candidates)
+    );
   }
 
-  /** A creator exceeds their limit only when the category offers nobody else. */
+  /** A creator exceeds their limit only when a wider search finds nobody else. */
   private findRegularMeme(category: Category): RatedMeme | undefined {
-    const candidates =
-      this.candidatesByCategory.get(category) ??
-      this.source.listCandidates(category, this.cardCount);
-    this.candidatesByCategory.set(category, candidates);
-    return (
-      this.findBestMeme(
-        candidates.filter(({ meme }) => this.sequence.canAppend(meme)),
-      ) ??
-      this.findBestMeme(
-        candidates.filter(({ meme }) => !this.sequence.isPending(meme)),
-      )
+    const meme = this.findAppendableMeme(this.getShortlist(category));
+    if (meme) {
+      return meme;
+    }
+    const candidates = this.source.listCandidates(
+      category,
+      CANDIDATES_PER_CATEGORY,
+    );
+    this.shortlists.set(category, candidates);
+    return this.findAppendableMeme(candidates) ?? this.findBestMeme(candidates);
+  }
+
+  private getShortlist(category: Category): Candidate[] {
+    let shortlist = this.shortlists.get(category);
+    if (!shortlist) {
+      const share = getDrawProbability(this.state.viewer.weights, category);
+      shortlist = this.source.listCandidates(
+        category,
+        share * CANDIDATES_PER_DECK,
+      );
+      this.shortlists.set(category, shortlist);
+    }
+    return shortlist;
+  }
+
+  private findAppendableMeme(
+    candidates: readonly Candidate[],
+  ): RatedMeme | undefined {
+    return this.findBestMeme(
+      candidates.filter(({ meme }) => this.sequence.canAppend(meme)),
     );
   }
 
@@ -114,7 +132,7 @@ export function dealCards(
   random: () => number,
 ): DealtCard[] {
   const { weights, swipeCount, heldOrdinals } = state.viewer;
-  const selector = new CardSelector(state, cardCount);
+  const selector = new CardSelector(state);
   return fillSlots(
     { weights, firstCardIndex: swipeCount + heldOrdinals.length, cardCount },
     slot => selector.selectCard(slot),

@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { type MemeRow, toMeme } from '../memes/memeRow';
 import {
+  CANDIDATES_PER_CATEGORY,
   CandidateSource,
   type DeckState,
   findBestCandidate,
@@ -81,7 +82,9 @@ export async function findBestMemeId(
     () => {
       const source = new CandidateSource(state);
       const candidate = findBestCandidate(
-        categories.flatMap(category => source.listCandidates(category, 1)),
+        categories.flatMap(category =>
+          source.listCandidates(category, CANDIDATES_PER_CATEGORY),
+        ),
         ({ score }) => score,
       );
       return candidate ? [candidate.meme] : [];

@@ -19,12 +19,25 @@ const TRIAL_OFFSET = 2;
 /** A newcomer's first cards come from the categories that they chose. */
 const OPENING_CARD_COUNT = 5;
 
+function sumWeights(weights: readonly CategoryWeight[]): number {
+  return weights.reduce((sum, entry) => sum + entry.weightHundredths, 0);
+}
+
+export function getDrawProbability(
+  weights: readonly CategoryWeight[],
+  category: Category,
+): number {
+  return (
+    sumWeights(weights.filter(entry => entry.category === category)) /
+    sumWeights(weights)
+  );
+}
+
 function drawByWeight(
   weights: readonly CategoryWeight[],
   random: () => number,
 ): Category {
-  const total = weights.reduce((sum, entry) => sum + entry.weightHundredths, 0);
-  let remainder = Math.floor(random() * total);
+  let remainder = Math.floor(random() * sumWeights(weights));
   for (const { category, weightHundredths } of weights) {
     remainder -= weightHundredths;
     if (remainder < 0) {
@@ -50,7 +63,7 @@ function filterUnfamiliar(
  * Draws the slot of a user's card number `cardIndex`, counted from their first
  * swipe. `weights` lists the categories that have cards left.
  */
-export function drawSlot(
+function drawSlot(
   weights: readonly CategoryWeight[],
   cardIndex: number,
   random: () => number,

@@ -1,5 +1,6 @@
 import type { Language } from '@kikir/common';
 import type { Queryable } from '../../db/database';
+import { buildIdArraySql } from '../swipes/idArraySql';
 import type { CategoryWeight } from './slots';
 
 /** The state of the user to whom cards are dealt, apart from their swipe history. */
@@ -19,6 +20,12 @@ export interface Viewer {
 const MAX_FRIEND_COUNT = 3;
 const SWIPES_PER_FRIEND = 20;
 
+/** Selects the user $1 and everyone with a block to or from them. */
+export const EXCLUDED_UPLOADER_IDS = `
+  SELECT $1::uuid AS id
+  UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = $1
+  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1`;
+
 export function loadViewer(
   database: Queryable,
   userId: string,
@@ -28,8 +35,8 @@ export function loadViewer(
     `SELECT language, weights, "swipeCount",
        ARRAY(
          SELECT ordinal
-         FROM unnest($2::uuid[]) WITH ORDINALITY held (id, index) JOIN memes USING (id)
-         WHERE NOT EXISTS (SELECT FROM swipes WHERE user_id = $1 AND meme_id = held.id)
+         FROM unnest(${buildIdArraySql('$2')}) WITH ORDINALITY held (id, index) JOIN memes USING (id)
+         WHERE (SELECT meme_id FROM swipes WHERE user_id = $1 AND meme_id = held.id) IS NULL
          ORDER BY index
        ) AS "heldOrdinals",
        ARRAY(
@@ -40,11 +47,7 @@ export function loadViewer(
          SELECT hashtext(key) FROM mutes WHERE user_id = $1 AND kind = 'creator'
          UNION ALL
          SELECT hashtext(creator_key)
-         FROM (
-           SELECT $1 AS id
-           UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = $1
-           UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1
-         ) uploader, LATERAL (
+         FROM (${EXCLUDED_UPLOADER_IDS}) uploader, LATERAL (
            SELECT creator_key FROM memes WHERE uploader_id = uploader.id LIMIT 1
          ) upload
        ) AS "excludedCreatorHashes",

@@ -1,5 +1,6 @@
 import type { Category, Swipe, Verdict } from '@kikir/common';
 import type { Queryable } from '../../db/database';
+import { buildIdArraySql } from './idArraySql';
 import type { BatchState } from './planBatch';
 
 export interface SwipeRow {
@@ -22,7 +23,8 @@ export function lockBatchState(
 ): Promise<BatchState> {
   return transaction.queryRequiredRow<BatchState>(
     `WITH live_memes AS (
-       SELECT id, ordinal, category FROM memes WHERE id = ANY($3) AND status = 'live'
+       SELECT id, ordinal, category FROM memes
+       WHERE id = ANY(${buildIdArraySql('$3')}) AND status = 'live'
        ORDER BY id FOR NO KEY UPDATE
      ), weights AS (
        SELECT category, weight_hundredths FROM category_weights
@@ -31,12 +33,16 @@ export function lockBatchState(
      )
      SELECT (SELECT coalesce(json_agg(live_memes), '[]') FROM live_memes) AS "liveMemes",
             (SELECT coalesce(json_object_agg(category, weight_hundredths), '{}') FROM weights) AS "weightsHundredths",
+            -- A scalar subquery is always one index lookup; ANY or EXISTS may scan the user's whole history.
             ARRAY(
-              SELECT id FROM swipes WHERE user_id = $1 AND id = ANY($2)
-              UNION ALL
-              SELECT id FROM undone_swipes WHERE user_id = $1 AND id = ANY($2)
+              SELECT id FROM unnest(${buildIdArraySql('$2')}) batch (id)
+              WHERE (SELECT true FROM swipes WHERE user_id = $1 AND id = batch.id)
+                 OR (SELECT true FROM undone_swipes WHERE user_id = $1 AND id = batch.id)
             ) AS "usedSwipeIds",
-            ARRAY(SELECT meme_id FROM swipes WHERE user_id = $1 AND meme_id = ANY($3)) AS "swipedMemeIds"`,
+            ARRAY(
+              SELECT id FROM unnest(${buildIdArraySql('$3')}) batch (id)
+              WHERE (SELECT true FROM swipes WHERE user_id = $1 AND meme_id = batch.id)
+            ) AS "swipedMemeIds"`,
     [userId, swipes.map(swipe => swipe.id), swipes.map(swipe => swipe.memeId)],
   );
 }
@@ -74,7 +80,9 @@ export async function insertSwipes(
        SET seen_count = seen_count + 1,
            laugh_count = laugh_count + laugh,
            residual_sum = residual_sum + residual
-       FROM batch WHERE memes.id = meme_id
+       FROM batch
+       -- The planner cannot see the batch's size, and without ANY would scan a small memes table.
+       WHERE memes.id = meme_id AND memes.id = ANY(ARRAY(SELECT meme_id FROM batch))
        RETURNING uploader_id, laugh
      )
      UPDATE users SET laughs_caused = laughs_caused + added_laughs

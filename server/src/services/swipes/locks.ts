@@ -1,5 +1,6 @@
 import type { Streak } from '@kikir/common';
 import type { Queryable } from '../../db/database';
+import { buildIdArraySql } from './idArraySql';
 
 export interface Swiper extends Streak {
   timezone: string;
@@ -18,7 +19,9 @@ export function lockSwiperAndUploaders(
   return transaction.queryRequiredRow<Swiper>(
     `WITH locked AS MATERIALIZED (
        SELECT * FROM users
-       WHERE id = ANY($1::uuid || ARRAY(SELECT uploader_id FROM memes WHERE id = ANY($2)))
+       WHERE id = ANY($1::uuid || ARRAY(
+         SELECT uploader_id FROM memes WHERE id = ANY(${buildIdArraySql('$2')})
+       ))
        ORDER BY id FOR NO KEY UPDATE
      )
      SELECT timezone, streak_current AS "streakCurrent", streak_best AS "streakBest",

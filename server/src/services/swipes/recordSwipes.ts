@@ -54,7 +54,7 @@ export async function recordSwipes(
   swipes: readonly Swipe[],
 ): Promise<RouteOutput<'recordSwipes'>> {
   const now = new Date();
-  const catalog = await catalogReplica.getRecent();
+  const catalog = await catalogReplica.getCached();
   const history = await swipeHistories.getCurrent(userId);
   const terms = fitUserTerms(
     listObservations(history, catalog),

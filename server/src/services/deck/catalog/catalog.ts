@@ -4,11 +4,12 @@ import type { MemeFeatures, RatedMeme } from '../../taste/model';
 import { QualityEstimator } from '../../taste/qualityEstimator';
 import { MemeTable } from './memeTable';
 
-/** The live memes that share a category, a community and an audience language. */
+/** The live memes that share a category, a community, an audience language and a trial state. */
 export interface Partition {
   category: Category;
   communityHash: number;
   isTurkish: boolean;
+  isOnTrial: boolean;
   /** By descending quality, as estimated when each meme last changed. */
   ordinals: number[];
 }
@@ -18,8 +19,12 @@ interface Community {
   partitions: Partition[];
 }
 
+/** A meme is on trial until it has this many swipes. */
+const TRIAL_SWIPE_COUNT = 20;
+
 /** The features of every live meme, ranked by quality. */
 export class Catalog {
+  maxOrdinal = 0;
   private readonly table = new MemeTable();
   private readonly communities = new Map<number, Community>();
   private readonly partitions: Partition[] = [];
@@ -88,6 +93,7 @@ export class Catalog {
   }
 
   private storeMeme(meme: MemeFeatures): void {
+    this.maxOrdinal = Math.max(this.maxOrdinal, meme.ordinal);
     this.table.set(meme);
     this.ensureCommunity(meme).estimator.addMeme(meme);
   }
@@ -130,12 +136,22 @@ export class Catalog {
 
   private ensurePartition(meme: MemeFeatures): Partition {
     const { category, communityHash, isTurkish } = meme;
+    const isOnTrial = meme.seenCount < TRIAL_SWIPE_COUNT;
     const { partitions } = this.ensureCommunity(meme);
     let partition = partitions.find(
-      other => other.category === category && other.isTurkish === isTurkish,
+      other =>
+        other.category === category &&
+        other.isTurkish === isTurkish &&
+        other.isOnTrial === isOnTrial,
     );
     if (!partition) {
-      partition = { category, communityHash, isTurkish, ordinals: [] };
+      partition = {
+        category,
+        communityHash,
+        isTurkish,
+        isOnTrial,
+        ordinals: [],
+      };
       partitions.push(partition);
       this.partitions.push(partition);
     }

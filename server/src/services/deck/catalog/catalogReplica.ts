@@ -13,13 +13,15 @@ import {
 export interface CatalogReplica {
   /** Returns a catalog that reflects every change of `memes` committed before the call. */
   getCurrent(): Promise<Catalog>;
-  /** Returns a catalog that is at most MAX_STALENESS_MS old, usually without a query. */
-  getRecent(): Promise<Catalog>;
+  /** Returns the catalog as last synchronized, which saves a query. */
+  getCached(): Promise<Catalog>;
+  /** Keeps the catalog current between requests too. Returns a function that stops this. */
+  startPolling(): () => void;
 }
 
 /** With this many changed memes, loading anew is faster than applying each change. */
 const RELOAD_CHANGE_COUNT = 50_000;
-const MAX_STALENESS_MS = 1000;
+const POLL_INTERVAL_MS = 1000;
 
 export function createCatalogReplica(
   database: Queryable,
@@ -28,7 +30,6 @@ export function createCatalogReplica(
   const runSerially = pLimit(1);
   let replica: VersionedCatalog | undefined;
   let queuedSynchronization: Promise<Catalog> | undefined;
-  let synchronizedAt = -Infinity;
   let isReloading = false;
 
   /** Requests keep using the previous model until the new one is complete. */
@@ -57,7 +58,6 @@ export function createCatalogReplica(
     }
     await refreshMemes(database, current.catalog, changes.ordinals);
     current.snapshot = changes.snapshot;
-    synchronizedAt = performance.now();
     if (changes.modelVersion !== replica.modelVersion && !isReloading) {
       void reloadInBackground();
     }
@@ -75,9 +75,14 @@ export function createCatalogReplica(
 
   return {
     getCurrent,
-    getRecent: async () =>
-      replica && performance.now() - synchronizedAt < MAX_STALENESS_MS
-        ? replica.catalog
-        : getCurrent(),
+    getCached: async () => replica?.catalog ?? getCurrent(),
+    startPolling() {
+      const timer = setInterval(() => {
+        getCurrent().catch((err: unknown) =>
+          logger.warn({ err }, 'catalog poll failed'),
+        );
+      }, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
   };
 }

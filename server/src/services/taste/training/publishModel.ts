@@ -3,7 +3,7 @@ import type { TrainedModel } from './fitModel';
 
 const INSERT_PAGE_SIZE = 5000;
 
-/** Replaces the stored model in one transaction. Each instance sees the new version at its next deck request. */
+/** Replaces the stored model in one transaction. Each instance polls for its version. */
 export function publishModel(
   database: Database,
   { meanLaughRate, memes }: TrainedModel,
