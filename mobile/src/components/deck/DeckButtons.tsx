@@ -5,7 +5,7 @@ import Meh from 'lucide-react-native/icons/meh';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsOnline } from '../../hooks/connectivity';
 import { useSwipeCard } from '../../hooks/deck';
 import { SPACING } from '../../theme';
@@ -17,8 +17,14 @@ interface DeckButtonsProps {
   topCard: Card | undefined;
 }
 
+/** A shorter window gets smaller buttons, which leaves more height for the meme. */
+const MIN_REGULAR_WINDOW_HEIGHT = 640;
+
 export function DeckButtons({ topCard }: DeckButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const outerSize = isCompact ? 'small' : 'medium';
+  const verdictSize = isCompact ? 'medium' : 'large';
   const isOnline = useIsOnline();
   const swipeCard = useSwipeCard();
   // A sheet keeps the card that it was opened for, even if the top card changes.
@@ -31,7 +37,7 @@ export function DeckButtons({ topCard }: DeckButtonsProps): ReactElement {
         <IconButton
           icon={Flag}
           label={t('reports.report')}
-          size="medium"
+          size={outerSize}
           color="quietInk"
           disabled={!topCard}
           onPress={() => setCardToReport(topCard)}
@@ -39,14 +45,14 @@ export function DeckButtons({ topCard }: DeckButtonsProps): ReactElement {
         <IconButton
           icon={Meh}
           label={t('deck.verdicts.meh')}
-          size="large"
+          size={verdictSize}
           disabled={!topCard}
           onPress={() => topCard && swipeCard(topCard.id, 'meh')}
         />
         <IconButton
           icon={Laugh}
           label={t('deck.verdicts.laugh')}
-          size="large"
+          size={verdictSize}
           variant="laugh"
           disabled={!topCard}
           onPress={() => topCard && swipeCard(topCard.id, 'laugh')}
@@ -54,7 +60,7 @@ export function DeckButtons({ topCard }: DeckButtonsProps): ReactElement {
         <IconButton
           icon={Send}
           label={t('deck.send')}
-          size="medium"
+          size={outerSize}
           variant="primary"
           disabled={!topCard || !isOnline}
           onPress={() => setCardToSend(topCard)}

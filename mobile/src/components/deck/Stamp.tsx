@@ -12,22 +12,21 @@ import { COMMIT_FRACTION } from './releaseVerdict';
 
 interface StampProps {
   verdict: Verdict;
-  offsetX: SharedValue<number>;
-  screenWidth: number;
+  /** The card's horizontal offset, in screen widths. */
+  travel: SharedValue<number>;
 }
 
 /** Fades in as the card moves towards `verdict`, and is opaque once a release would record it. */
 export const Stamp = memo(function StampView({
   verdict,
-  offsetX,
-  screenWidth,
+  travel,
 }: StampProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLaugh = verdict === 'laugh';
-  const commitX = (isLaugh ? 1 : -1) * screenWidth * COMMIT_FRACTION;
+  const commitTravel = isLaugh ? COMMIT_FRACTION : -COMMIT_FRACTION;
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: clamp(offsetX.get() / commitX, 0, 1),
+    opacity: clamp(travel.get() / commitTravel, 0, 1),
   }));
   return (
     <Animated.View

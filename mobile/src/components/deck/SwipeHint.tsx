@@ -22,15 +22,17 @@ export function SwipeHint(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  // Across the card's bottom edge, where it covers neither the meme nor a button.
   hint: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
     gap: SPACING.smallGap,
-    marginTop: 60,
+    marginTop: 'auto',
+    marginBottom: -16,
     marginHorizontal: SPACING.smallGap,
     paddingHorizontal: 14,
-    paddingVertical: SPACING.smallGap,
+    paddingVertical: 5,
     borderRadius: RADII.control,
     backgroundColor: colors.ink,
     pointerEvents: 'none',

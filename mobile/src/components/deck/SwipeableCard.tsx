@@ -15,11 +15,11 @@ import { EXIT_DISTANCE, useCardDrag } from './useCardDrag';
 
 interface SwipeableCardProps {
   card: Card;
-  isTop: boolean;
+  isTop?: boolean;
   /** Null until the card is swiped. */
-  verdict: Verdict | null;
+  verdict?: Verdict | null;
   /** The card directly in front. This one rises while that one is dragged. */
-  frontCardId: string | undefined;
+  frontCardId?: string;
   draggedCardId: SharedValue<string | null>;
 }
 
@@ -31,14 +31,14 @@ const TILT_DEGREES_PER_SCREEN_WIDTH = 16;
 
 export const SwipeableCard = memo(function SwipeableCardView({
   card,
-  isTop,
-  verdict,
+  isTop = false,
+  verdict = null,
   frontCardId,
   draggedCardId,
 }: SwipeableCardProps): ReactElement {
   const { width: screenWidth } = useWindowDimensions();
   const tiltDegrees = useReducedMotion() ? 0 : TILT_DEGREES_PER_SCREEN_WIDTH;
-  const { gesture, offsetX, offsetY } = useCardDrag({
+  const { gesture, travel, offsetY } = useCardDrag({
     memeId: card.id,
     isTop,
     verdict,
@@ -53,18 +53,15 @@ export const SwipeableCard = memo(function SwipeableCardView({
   const depth = useDerivedValue(() =>
     withTiming(targetDepth.get(), RISE_TIMING),
   );
-  const motionStyle = useAnimatedStyle(() => {
-    const travel = offsetX.get() / screenWidth;
-    return {
-      opacity: Math.abs(offsetX.get()) < screenWidth * EXIT_DISTANCE ? 1 : 0,
-      transform: [
-        { translateX: offsetX.get() },
-        { translateY: offsetY.get() + depth.get() * STACK_OFFSET },
-        { rotate: `${travel * tiltDegrees}deg` },
-        { scale: 1 - depth.get() * STACK_SHRINK_FRACTION },
-      ],
-    };
-  });
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: Math.abs(travel.get()) < EXIT_DISTANCE ? 1 : 0,
+    transform: [
+      { translateX: travel.get() * screenWidth },
+      { translateY: offsetY.get() + depth.get() * STACK_OFFSET },
+      { rotate: `${travel.get() * tiltDegrees}deg` },
+      { scale: 1 - depth.get() * STACK_SHRINK_FRACTION },
+    ],
+  }));
 
   return (
     <GestureDetector gesture={gesture}>
@@ -76,12 +73,7 @@ export const SwipeableCard = memo(function SwipeableCardView({
       >
         <CardFace card={card} />
         {VERDICTS.map(stampVerdict => (
-          <Stamp
-            key={stampVerdict}
-            verdict={stampVerdict}
-            offsetX={offsetX}
-            screenWidth={screenWidth}
-          />
+          <Stamp key={stampVerdict} verdict={stampVerdict} travel={travel} />
         ))}
       </Animated.View>
     </GestureDetector>

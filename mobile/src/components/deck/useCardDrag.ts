@@ -23,24 +23,18 @@ interface CardDragOptions {
 
 interface CardDrag {
   gesture: PanGesture;
-  offsetX: SharedValue<number>;
+  /** The horizontal offset in screen widths, so that a swiped card stays outside a resized window. */
+  travel: SharedValue<number>;
   offsetY: SharedValue<number>;
 }
 
 /** In screen widths: far enough to hide the corner of a tilted card. */
 export const EXIT_DISTANCE = 1.4;
+const EXIT_TRAVEL = { laugh: EXIT_DISTANCE, meh: -EXIT_DISTANCE };
 const EXIT_TIMING = { duration: 320, easing: Easing.out(Easing.quad) };
 const RETURN_SPRING = { duration: 320, dampingRatio: 0.8 };
 const ACTIVATION_DISTANCE = 8;
 const VERTICAL_DAMPING = 0.4;
-
-function getRestingX(verdict: Verdict | null, screenWidth: number): number {
-  'worklet';
-  if (verdict === null) {
-    return 0;
-  }
-  return (verdict === 'laugh' ? 1 : -1) * screenWidth * EXIT_DISTANCE;
-}
 
 /** Moves one card. Each card owns its offsets, so none is ever reset for the next card. */
 export function useCardDrag({
@@ -51,7 +45,7 @@ export function useCardDrag({
   draggedCardId,
 }: CardDragOptions): CardDrag {
   const swipeCard = useSwipeCard();
-  const offsetX = useSharedValue(getRestingX(verdict, screenWidth));
+  const travel = useSharedValue(verdict === null ? 0 : EXIT_TRAVEL[verdict]);
   const offsetY = useSharedValue(0);
   const animatedVerdict = useSharedValue(verdict);
 
@@ -60,14 +54,14 @@ export function useCardDrag({
       'worklet';
       animatedVerdict.set(target);
       if (target !== null) {
-        offsetX.set(withTiming(getRestingX(target, screenWidth), EXIT_TIMING));
+        travel.set(withTiming(EXIT_TRAVEL[target], EXIT_TIMING));
         return;
       }
-      offsetX.set(withSpring(0, RETURN_SPRING));
+      travel.set(withSpring(0, RETURN_SPRING));
       offsetY.set(withSpring(0, RETURN_SPRING));
       draggedCardId.set(null);
     },
-    [animatedVerdict, draggedCardId, offsetX, offsetY, screenWidth],
+    [animatedVerdict, draggedCardId, travel, offsetY, screenWidth],
   );
 
   useEffect(() => {
@@ -86,7 +80,7 @@ export function useCardDrag({
     .onStart(() => draggedCardId.set(memeId))
     .onChange(({ changeX, changeY }) => {
       if (animatedVerdict.get() === null) {
-        offsetX.set(offsetX.get() + changeX);
+        travel.set(travel.get() + changeX / screenWidth);
         offsetY.set(offsetY.get() + changeY * VERTICAL_DAMPING);
       }
     })
@@ -103,5 +97,5 @@ export function useCardDrag({
       }
     });
 
-  return { gesture, offsetX, offsetY };
+  return { gesture, travel, offsetY };
 }

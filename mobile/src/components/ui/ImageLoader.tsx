@@ -1,11 +1,11 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ImageViewProps } from '../../device/types';
 import { useIsOnline } from '../../hooks/connectivity';
-import { useColors } from '../../theme';
-import { EmptyState } from './EmptyState';
+import { SPACING, useColors } from '../../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
 
 export type LoadListeners = Pick<ImageViewProps, 'onLoad' | 'onError'>;
 
@@ -15,7 +15,10 @@ interface ImageLoaderProps {
   children: (loadListeners: LoadListeners) => ReactElement;
 }
 
-type LoadStatus = 'loading' | 'loaded' | 'failed';
+type LoadStatus = 'loading' | 'slow' | 'loaded' | 'failed';
+
+/** A cached image loads within this time, so no spinner flashes for it. */
+const SPINNER_DELAY_MS = 400;
 
 /** Fills its parent with an image, a spinner while that loads, or a retry if it fails. */
 export function ImageLoader({
@@ -33,6 +36,17 @@ export function ImageLoader({
     }
   }, [isOnline]);
 
+  useEffect(() => {
+    if (status !== 'loading') {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setStatus(current => (current === 'loading' ? 'slow' : current)),
+      SPINNER_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [status]);
+
   function handleError(): void {
     setStatus('failed');
     onError?.();
@@ -40,7 +54,7 @@ export function ImageLoader({
 
   return (
     <View style={[styles.container, { backgroundColor: colors.sunken }]}>
-      {status === 'loading' && (
+      {status === 'slow' && (
         <ActivityIndicator
           color={colors.quietInk}
           aria-label={t('general.loading')}
@@ -48,14 +62,14 @@ export function ImageLoader({
         />
       )}
       {status === 'failed' ? (
-        <EmptyState
-          icon={ImageOff}
-          message={t('deck.imageFailed')}
-          action={{
-            label: t('general.retry'),
-            onPress: () => setStatus('loading'),
-          }}
-        />
+        <View style={styles.failure}>
+          <AppText color="quietInk">{t('deck.imageFailed')}</AppText>
+          <Button
+            label={t('general.retry')}
+            size="small"
+            onPress={() => setStatus('loading')}
+          />
+        </View>
       ) : (
         children({ onLoad: () => setStatus('loaded'), onError: handleError })
       )}
@@ -65,4 +79,5 @@ export function ImageLoader({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  failure: { alignItems: 'center', gap: SPACING.gap, padding: SPACING.gap },
 });

@@ -1,3 +1,5 @@
+import type { Streak } from '@kikir/common';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '../../device/types';
 import { invalidateRoutes, ME_QUERY_KEY } from '../queryKeys';
 import type { SentWrite } from '../queue/queuedWrite';
@@ -22,15 +24,20 @@ function listRefusedMemeIds({ input, output }: SentSwipes): string[] {
     .map(({ memeId }) => memeId);
 }
 
+/** Most swipes leave the streak as it is, and any cache write stores the whole cache again. */
+function cacheStreak({ queryClient }: DeckAccount, streak: Streak): void {
+  const me = queryClient.getQueryData(ME_QUERY_KEY);
+  if (me && !shallow(me, { ...me, ...streak })) {
+    queryClient.setQueryData(ME_QUERY_KEY, { ...me, ...streak });
+  }
+}
+
 function applySwipeResults(
   account: DeckAccount,
   write: SentSwipes,
   onRefusal: RefusalListener,
 ): void {
-  account.queryClient.setQueryData(
-    ME_QUERY_KEY,
-    me => me && { ...me, ...write.output.streak },
-  );
+  cacheStreak(account, write.output.streak);
 
   const refusedMemeIds = listRefusedMemeIds(write);
   if (refusedMemeIds.length > 0) {
