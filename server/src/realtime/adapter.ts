@@ -87,11 +87,10 @@ export async function connectAdapter(
   }
 
   async function flush(): Promise<void> {
-    while (pendingQueries.size > 0) {
-      await Promise.allSettled(pendingQueries);
-      // A large event takes two queries; this lets the adapter start the second.
-      await setImmediate();
-    }
+    await Promise.allSettled(pendingQueries);
+    // A large payload takes two queries; this lets the adapter start the second.
+    await setImmediate();
+    await Promise.allSettled(pendingQueries);
   }
 
   io.adapter(

@@ -6,14 +6,13 @@ import {
   type ClientSocket,
   getSessionRoom,
   getUserRoom,
+  type SocketCommand,
   type SocketServer,
 } from './socketServer';
 
-/** The sockets of this instance. Closing a transport makes its client reconnect and refetch. */
+/** The sockets of this instance. */
 export interface Connections {
-  /** Disconnects the sockets of `room`; their clients do not reconnect. */
-  revokeRoom(this: void, room: string): void;
-  closeRoomTransports(this: void, rooms: string[]): void;
+  applyCommand(this: void, command: SocketCommand): void;
   closeAllTransports(this: void): void;
 }
 
@@ -73,14 +72,20 @@ export function acceptConnections(
   io.on('connection', socket => socket.onAny(() => socket.disconnect(true)));
 
   return {
-    revokeRoom(room) {
-      revokedRoomsByHandshake.forEach(revokedRooms => revokedRooms.add(room));
-      io.local.in(room).disconnectSockets(true);
-    },
-    closeRoomTransports(rooms) {
-      const { adapter, sockets } = io.sockets;
-      for (const room of rooms) {
-        adapter.rooms.get(room)?.forEach(id => sockets.get(id)?.conn.close());
+    applyCommand(command) {
+      const { room } = command;
+      switch (command.type) {
+        case 'emit':
+          io.local.to(room).emit(command.event, ...command.payload);
+          break;
+        case 'revoke':
+          revokedRoomsByHandshake.forEach(rooms => rooms.add(room));
+          io.local.in(room).disconnectSockets(true);
+          break;
+        case 'resync':
+          for (const socketId of io.sockets.adapter.rooms.get(room) ?? []) {
+            io.sockets.sockets.get(socketId)?.conn.close();
+          }
       }
     },
     closeAllTransports() {

@@ -6,10 +6,12 @@ import { ApiError } from '../errors';
 import { connectAdapter } from './adapter';
 import { acceptConnections } from './connections';
 import { startHeartbeatMonitor } from './heartbeat';
+import { createOutbox } from './outbox';
 import {
   createSocketServer,
   getSessionRoom,
   getUserRoom,
+  type SocketCommand,
 } from './socketServer';
 
 /**
@@ -19,9 +21,9 @@ import {
 export interface Realtime {
   /** Accepts sockets on `httpServer`. A process that only emits does not call this. */
   attach(httpServer: http.Server): void;
-  /** Call after the commit. `userIds` is never empty, which socket.io would treat as everyone. */
-  emitToUsers<Event extends keyof ServerEvents>(
-    userIds: readonly [string, ...string[]],
+  /** Call after the transaction has committed. */
+  emitToUser<Event extends keyof ServerEvents>(
+    userId: string,
     event: Event,
     ...payload: Parameters<ServerEvents[Event]>
   ): void;
@@ -47,6 +49,7 @@ export async function openRealtime(
 ): Promise<Realtime> {
   const io = createSocketServer();
   const adapter = await connectAdapter(io, settings.databaseUrl, logger);
+  const outbox = createOutbox(io, adapter);
   const connections = acceptConnections(io, {
     database,
     logger,
@@ -59,38 +62,41 @@ export async function openRealtime(
   );
   adapter.events.on('listenerLost', connections.closeAllTransports);
   adapter.events.on('queryFailed', connections.closeAllTransports);
-  io.on('revoke', connections.revokeRoom);
-  io.on('resync', connections.closeRoomTransports);
+  io.on('commands', commands => commands.forEach(connections.applyCommand));
 
-  function broadcastRevocation(room: string): void {
-    connections.revokeRoom(room);
-    io.serverSideEmit('revoke', room);
-  }
-
-  function broadcastResync(rooms: string[]): void {
-    connections.closeRoomTransports(rooms);
-    io.serverSideEmit('resync', rooms);
+  function broadcastCommand(command: SocketCommand): void {
+    connections.applyCommand(command);
+    outbox.add(command);
   }
 
   return {
     attach: httpServer => io.attach(httpServer),
-    emitToUsers: (userIds, event, ...payload) =>
-      io.to(userIds.map(getUserRoom)).emit(event, ...payload),
+    emitToUser: (userId, event, ...payload) =>
+      broadcastCommand({
+        type: 'emit',
+        room: getUserRoom(userId),
+        event,
+        payload,
+      }),
     async runWithResync(userIds, write) {
       try {
         return await write();
       } catch (error) {
         if (error instanceof ApiError && error.code === 'unavailable') {
-          broadcastResync(userIds.map(getUserRoom));
+          for (const userId of userIds) {
+            broadcastCommand({ type: 'resync', room: getUserRoom(userId) });
+          }
         }
         throw error;
       }
     },
-    disconnectSession: id => broadcastRevocation(getSessionRoom(id)),
-    disconnectUser: id => broadcastRevocation(getUserRoom(id)),
+    disconnectSession: sessionId =>
+      broadcastCommand({ type: 'revoke', room: getSessionRoom(sessionId) }),
+    disconnectUser: userId =>
+      broadcastCommand({ type: 'revoke', room: getUserRoom(userId) }),
     closeTransports: connections.closeAllTransports,
     async close() {
-      await adapter.flush();
+      await outbox.flush();
       heartbeatMonitor.stop();
       await adapter.close();
     },

@@ -9,11 +9,23 @@ export interface Heartbeat {
   isFinal: boolean;
 }
 
+/** An action that every instance applies to its own sockets in `room`. */
+export type SocketCommand =
+  | {
+      type: 'emit';
+      room: string;
+      event: keyof ServerEvents;
+      payload: Parameters<ServerEvents[keyof ServerEvents]>;
+    }
+  /** Disconnects the sockets; their clients do not reconnect. */
+  | { type: 'revoke'; room: string }
+  /** Closes the transports, so that their clients reconnect and refetch. */
+  | { type: 'resync'; room: string };
+
 /** What the processes on one database tell each other. */
 interface InstanceEvents {
   heartbeat: (heartbeat: Heartbeat) => void;
-  revoke: (room: string) => void;
-  resync: (rooms: string[]) => void;
+  commands: (commands: SocketCommand[]) => void;
 }
 
 type ClientEvents = Record<string, never>;

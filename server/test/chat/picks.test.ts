@@ -1,11 +1,7 @@
-import { execFile } from 'node:child_process';
-import os from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
-import { SERVER_DIRECTORY } from '@kikir/dev/serverProcess';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { sendDuePicks } from '../../src/services/curator/picks';
 import { isDeliveryTime } from '../../src/services/curator/schedule';
+import { runBuiltCommand } from '../support/builtCommand';
 import { createMeme, createMemes } from '../support/memes';
 import { sendText } from '../support/messages';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -77,14 +73,7 @@ describe('a pick', () => {
     const meme = await createMeme(server);
     const device = await connectDevice(server, await createScienceFan());
 
-    await promisify(execFile)(
-      process.execPath,
-      [path.join(SERVER_DIRECTORY, 'dist/admin.js'), 'job', 'picks'],
-      {
-        cwd: os.tmpdir(),
-        env: { ...process.env, ...server.sandbox.environment },
-      },
-    );
+    await runBuiltCommand(server, ['admin.js', 'job', 'picks']);
 
     expect(await device.waitForPayloads('message.new')).toMatchObject([
       { meme },

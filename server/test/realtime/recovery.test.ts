@@ -46,6 +46,20 @@ describe('another instance', () => {
       .toContainEqual(reply);
   });
 
+  test('delivers a burst of 5,000 events without closing the transport', async () => {
+    const user = await createUser(server);
+    const device = await connectDevice(await startInstance(server), user);
+    const events = Array.from({ length: 5000 }, (_value, revision) => ({
+      revision,
+    }));
+
+    for (const event of events) {
+      server.context.realtime.emitToUser(user.id, 'thread.unread', event);
+    }
+
+    expect(await device.waitForPayloads('thread.unread', 5000)).toEqual(events);
+  });
+
   test('disconnects the socket of a session that ends here', async () => {
     const user = await createUser(server);
     const { socket } = await connectDevice(await startInstance(server), user);

@@ -62,7 +62,7 @@ export async function connectDevice(
 
 /** Sends the device a marker event, and returns the events that arrived before it. */
 export async function flushEvents({ context }: TestServer, device: TestDevice) {
-  context.realtime.emitToUsers([device.userId], 'marker');
+  context.realtime.emitToUser(device.userId, 'marker');
   await device.waitForPayloads('marker');
   return device.events.filter(event => event.name !== 'marker');
 }

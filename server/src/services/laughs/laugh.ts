@@ -76,7 +76,7 @@ function publishLaugh(
   laugh: LaughRow,
 ): void {
   const event = { messageId, threadId, laughedAt: laugh.laughed_at };
-  context.realtime.emitToUsers([senderId], 'message.laughed', {
+  context.realtime.emitToUser(senderId, 'message.laughed', {
     ...event,
     sequence: laugh.sequence,
     recipient: laugh.recipient,
@@ -86,7 +86,7 @@ function publishLaugh(
     laughsCaused: laugh.laughs_caused,
     level: getLevel(laugh.laughs_caused),
   });
-  context.realtime.emitToUsers([laugh.recipient.id], 'message.laughed', event);
+  context.realtime.emitToUser(laugh.recipient.id, 'message.laughed', event);
   void sendPush(context, laugh.push_token, {
     threadId,
     title: laugh.recipient.displayName,

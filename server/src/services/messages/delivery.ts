@@ -104,7 +104,7 @@ export async function publishMessage(
   );
   for (const copy of copies) {
     const message = toMessage(copy, settings.publicUrl);
-    realtime.emitToUsers([copy.viewer_id], 'message.new', message);
+    realtime.emitToUser(copy.viewer_id, 'message.new', message);
   }
 
   const received = copies.find(copy => copy.viewer_id === recipientId);

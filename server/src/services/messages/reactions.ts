@@ -32,11 +32,11 @@ export async function setReaction(
   const row = await getMessageInThread(database, userId, messageId);
   assertCanRespond(row);
 
-  const memberIds = [userId, row.peer_id] as const;
+  const memberIds = [userId, row.peer_id];
   const event = { messageId, threadId: row.thread_id, userId, emoji };
   await realtime.runWithResync(memberIds, async () => {
     if ((await storeReaction(database, event)) > 0) {
-      realtime.emitToUsers(memberIds, 'reaction.set', event);
+      memberIds.forEach(id => realtime.emitToUser(id, 'reaction.set', event));
     }
   });
 

@@ -34,7 +34,7 @@ export async function publishUnread(
      FROM ${UNREAD_THREADS}`,
     [userId, threadId],
   );
-  realtime.emitToUsers([userId], 'thread.unread', event);
+  realtime.emitToUser(userId, 'thread.unread', event);
 }
 
 /** Call after `userId` has blocked or unblocked `peerId`. */
