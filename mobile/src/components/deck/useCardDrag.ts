@@ -61,7 +61,7 @@ export function useCardDrag({
       offsetY.set(withSpring(0, RETURN_SPRING));
       draggedCardId.set(null);
     },
-    [animatedVerdict, draggedCardId, travel, offsetY, screenWidth],
+    [animatedVerdict, draggedCardId, travel, offsetY],
   );
 
   useEffect(() => {

@@ -40,7 +40,7 @@ export const deck = defineTranslations({
     refresh: 'Yenile',
     imageFailed: 'Bu görsel yüklenemedi.',
     zoom: 'Büyüt',
-    zoomHint: 'Capsi tam boyutta açar',
+    zoomHint: "Caps'i tam boyutta açar",
     tapToRead: 'Okumak için dokun',
     share: 'Paylaş',
     reasons: {
@@ -52,7 +52,7 @@ export const deck = defineTranslations({
       popular: 'Bu kategoride popüler',
       category: 'Bu kategoriden seçtik',
     },
-    reportTitle: 'Bu capsi şikâyet et',
+    reportTitle: "Bu caps'i şikâyet et",
     mute: {
       creator: 'Bu kişiyi sessize al',
       community: 'Bu topluluğu sessize al',
