@@ -163,7 +163,9 @@ describe('failures', () => {
 
   test('bad posts do not stop the rest of their page', async () => {
     const communityName = 'mixed';
-    lemmyV3.addPost(createPost({ communityName, publishedAt: 'yesterday' }));
+    lemmyV3.addPost(
+      createPost({ communityName, publishedAt: '0000-01-01T00:00:00Z' }),
+    );
     lemmyV3.addPost(
       createPost({ communityName, imageUrl: `${imageHost.url}/missing.png` }),
     );

@@ -113,6 +113,22 @@ test('a removal beyond the first Bluesky batch is found', async () => {
   expect(statuses).toEqual([...Array(25).fill('live'), 'hidden']);
 });
 
+test('a post whose lookup always fails does not block the others', async () => {
+  const [brokenPost, removedPost] = [createPost(), createPost()];
+  await ingestPost(lemmyV3, brokenPost);
+  await ingestPost(lemmyV3, removedPost);
+  lemmyV3.removePost(removedPost.id);
+  lemmyV3.setInterceptor(({ query }, response, next) =>
+    Number(query.id) === brokenPost.id ? response.sendStatus(500) : next(),
+  );
+  await runRecheck();
+  await runRecheck();
+  expect(await listMemes()).toMatchObject([
+    { status: 'live' },
+    { status: 'hidden' },
+  ]);
+});
+
 test('a repost of an erased meme stays out', async () => {
   const image = await createImage();
   const post = createPost({ image });

@@ -5,7 +5,7 @@ import { createBlueskyClient } from './bluesky/blueskyClient';
 import { createLemmyClient } from './lemmy/lemmyClient';
 import type { Report } from './report';
 import { RequestError } from './requestError';
-import type { PostState } from './source';
+import type { PostChecker, PostState } from './source';
 import { waitForAll } from './waitForAll';
 
 interface ServerRow {
@@ -43,6 +43,23 @@ async function savePostState(
   );
 }
 
+/** A failed batch is saved as unknown, so that it does not come first again and block every run. */
+async function recheckBatch(
+  database: Queryable,
+  checker: PostChecker,
+  posts: PostRow[],
+): Promise<PostState[]> {
+  let states: PostState[] = [];
+  try {
+    states = await checker.checkPosts(posts.map(post => post.remote_id));
+    return states;
+  } finally {
+    for (const [index, { uri }] of posts.entries()) {
+      await savePostState(database, uri, states[index] ?? 'unknown');
+    }
+  }
+}
+
 async function recheckServer(
   { database, httpClient }: ServerContext,
   { source_type, api_url }: ServerRow,
@@ -53,20 +70,14 @@ async function recheckServer(
   const posts = await database.queryRows<PostRow>(
     `SELECT uri, remote_id FROM ${CREDITED_POSTS}
      WHERE source_type = $1 AND api_url = $2
-     ORDER BY miss_count DESC, checked_at LIMIT $3`,
+     ORDER BY checked_at LIMIT $3`,
     [source_type, api_url, MAX_BATCHES_PER_SERVER * checker.batchSize],
   );
   const report: Report = { name: api_url, outcomes: [] };
   try {
     for (let start = 0; start < posts.length; start += checker.batchSize) {
       const batch = posts.slice(start, start + checker.batchSize);
-      const states = await checker.checkPosts(
-        batch.map(post => post.remote_id),
-      );
-      for (const [index, { uri }] of batch.entries()) {
-        await savePostState(database, uri, states[index]!);
-      }
-      report.outcomes.push(...states);
+      report.outcomes.push(...(await recheckBatch(database, checker, batch)));
     }
   } catch (error) {
     if (!(error instanceof RequestError)) {
