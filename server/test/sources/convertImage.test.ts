@@ -179,6 +179,15 @@ describe('refusals', () => {
     });
   });
 
+  test('an animation with EXIF rotation is refused', async () => {
+    const input = await sharp(await createAnimation('webp'), { animated: true })
+      .withMetadata({ orientation: 6 })
+      .toBuffer();
+    await expect(convertImage(input, UPLOAD_POLICY)).rejects.toThrow(
+      'EXIF rotation',
+    );
+  });
+
   test('HEIC is refused by name', async () => {
     // sharp has no HEVC encoder, so this relabels an AVIF container.
     const avif = await drawPattern().avif({ effort: 0 }).toBuffer();

@@ -15,9 +15,9 @@ const EARLIER_TIME = '2020-01-01T00:00:00Z';
 const LATER_TIME = '2026-12-01T00:00:00Z';
 const CAPTION = 'When the tests pass at 3 am';
 
-function drawMeme(caption: string, watermark = '') {
+function drawMeme(caption: string, { watermark = '', height = 900 } = {}) {
   return renderScene({
-    height: 900,
+    height,
     background: '#ffffff',
     shapes: [
       createText(caption, [40, 100, 640, 60], {
@@ -43,7 +43,7 @@ describe('matching', () => {
   test.each([
     ['re-encoded', image => sharp(image).jpeg({ quality: 40 }).toBuffer()],
     ['resized', image => sharp(image).resize(400).toBuffer()],
-    ['watermarked', () => drawMeme(CAPTION, 'memes.example')],
+    ['watermarked', () => drawMeme(CAPTION, { watermark: 'memes.example' })],
   ])('a %s copy is a repost', async (_name, createCopy) => {
     const image = await drawMeme(CAPTION);
     await ingestImage(image);
@@ -57,6 +57,13 @@ describe('matching', () => {
       expect(await ingestImage(await drawMeme(caption))).toBe('added');
     },
   );
+
+  test('tall strips that differ only in their top caption are different memes', async () => {
+    await ingestImage(await drawMeme(CAPTION, { height: 3600 }));
+    expect(
+      await ingestImage(await drawMeme('Another joke', { height: 3600 })),
+    ).toBe('added');
+  });
 
   test('animations that share only their first frame are different memes', async () => {
     const firstFrame = await createImage();

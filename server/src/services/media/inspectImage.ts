@@ -125,6 +125,13 @@ export async function inspectImage(
   }
   // The pages of a HEIF container are separate images, not frames.
   const frameCount = metadata.format === 'heif' ? 1 : (metadata.pages ?? 1);
+  // sharp cannot rotate an animation, which would be stored sideways.
+  if (frameCount > 1 && (metadata.orientation ?? 1) > 1) {
+    throw new InvalidImageError(
+      'image_type_unsupported',
+      'An animation with EXIF rotation is not supported; export it as GIF',
+    );
+  }
   const shape = { ...metadata.autoOrient, frameCount };
   validateShape(shape, policy);
   return shape;

@@ -33,6 +33,9 @@ async function findCandidates(
   fingerprint: Fingerprint,
 ): Promise<Candidate[]> {
   const sequences = await hashIndex.findNeighbours(fingerprint.perceptualHash);
+  if (sequences.length === 0) {
+    return [];
+  }
   const rows = await database.queryRows<OriginalMeme & { thumbnail: Buffer }>(
     `SELECT memes.id, memes.image_format, memes.status, fingerprints.thumbnail
      FROM fingerprints JOIN memes ON memes.id = fingerprints.meme_id

@@ -2,6 +2,8 @@ import sharp, { type Sharp } from 'sharp';
 
 /** The share of the height, at the top and again at the bottom, where watermarks go. */
 const WATERMARK_MARGIN = 0.05;
+/** The margins stop growing at this ratio of height to width, or they could hold a whole caption. */
+const MAX_MARGIN_ASPECT_RATIO = 1.5;
 
 export interface GridSize {
   width: number;
@@ -14,8 +16,9 @@ export function scaleToGreyGrid(
   { width, height }: GridSize,
   frameIndex = 0,
 ): Sharp {
+  const marginBasis = Math.min(height, width * MAX_MARGIN_ASPECT_RATIO);
   const marginHeight = Math.ceil(
-    (height * WATERMARK_MARGIN) / (1 - 2 * WATERMARK_MARGIN),
+    (marginBasis * WATERMARK_MARGIN) / (1 - 2 * WATERMARK_MARGIN),
   );
   return sharp(data, { page: frameIndex })
     .flatten({ background: 'white' })
