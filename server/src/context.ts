@@ -6,7 +6,7 @@ import { readSourcesFile } from './services/ingest/sourcesFile';
 import {
   type CatalogReplica,
   createCatalogReplica,
-} from './services/deck/catalog/catalogReplica';
+} from './services/taste/catalog/catalogReplica';
 import { createMailer, type Mailer } from './services/mailer';
 import { prepareMediaDirectory } from './services/media/imageFiles';
 import {

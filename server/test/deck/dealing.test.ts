@@ -7,7 +7,7 @@ import {
   setUpDeckServer,
   swipeDeck,
 } from '../support/deck';
-import { createMeme, createMemes } from '../support/memes';
+import { createMemes } from '../support/memes';
 import { swipeMemes } from '../support/swipes';
 import { createFriends, createUser, type TestUser } from '../support/users';
 

@@ -6,7 +6,7 @@ import {
   getInitialWeight,
 } from '@kikir/common';
 import type { DeckState } from '../../src/services/deck/candidates';
-import { Catalog } from '../../src/services/deck/catalog/catalog';
+import { Catalog } from '../../src/services/taste/catalog/catalog';
 import { getRefillInterval } from '../../src/services/deck/refillInterval';
 import {
   concatHistories,

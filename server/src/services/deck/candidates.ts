@@ -6,7 +6,7 @@ import {
   scoreMeme,
   type TasteProfile,
 } from '../taste/tasteProfile';
-import type { Catalog, Partition } from './catalog/catalog';
+import type { Catalog, Partition } from '../taste/catalog/catalog';
 import { OrdinalSet } from './ordinalSet';
 import type { Viewer } from './viewer';
 

@@ -5,7 +5,7 @@ import {
   toLocalDate,
 } from '@kikir/common';
 import type { ServerContext } from '../../context';
-import type { Catalog } from '../deck/catalog/catalog';
+import type { Catalog } from '../taste/catalog/catalog';
 import { fitUserTerms, sumUserTerms, type UserTerms } from '../taste/userTerms';
 import { insertSwipes, lockBatchState, type SwipeRow } from './batchQueries';
 import { lockSwiperAndUploaders } from './locks';

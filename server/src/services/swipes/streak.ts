@@ -18,6 +18,7 @@ export async function extendStreak(
      )
      SELECT local_date AS date FROM inserted
      UNION SELECT local_date FROM swipe_dates WHERE user_id = $1
+     -- The stored run counts too, so that a streak set directly on the account continues.
      UNION SELECT last_swipe_date - generate_series(0, streak_current - 1) FROM users WHERE id = $1`,
     [userId, swipeDates],
   );

@@ -1,4 +1,4 @@
-import type { Catalog } from '../deck/catalog/catalog';
+import type { Catalog } from '../taste/catalog/catalog';
 import type { Observation } from '../taste/model';
 
 /** A user's swipes, oldest first. */

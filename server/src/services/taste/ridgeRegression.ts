@@ -78,19 +78,22 @@ export class RidgeRegression {
   }
 
   computeMean(): Float64Array {
-    const mean = this.moments.slice();
-    solveInPlace(factorizeCholesky(this.gram, this.size), mean);
-    return mean;
+    return this.solveForMean(factorizeCholesky(this.gram, this.size));
   }
 
   computePosterior(): Posterior {
     const factor = factorizeCholesky(this.gram, this.size);
-    return {
-      mean: this.computeMean(),
-      covariance: computeInverse(factor, this.size).map(
-        entry => entry * VARIANCE.noise,
-      ),
-    };
+    const covariance = computeInverse(factor, this.size);
+    for (let index = 0; index < covariance.length; index++) {
+      covariance[index]! *= VARIANCE.noise;
+    }
+    return { mean: this.solveForMean(factor), covariance };
+  }
+
+  private solveForMean(factor: Float64Array): Float64Array {
+    const mean = this.moments.slice();
+    solveInPlace(factor, mean);
+    return mean;
   }
 }
 

@@ -1,5 +1,5 @@
 import type { Category } from '@kikir/common';
-import type { Catalog } from '../../deck/catalog/catalog';
+import type { Catalog } from '../catalog/catalog';
 import { DEFAULT_MEAN_LAUGH_RATE, STYLE_LENGTH, VARIANCE } from '../model';
 import { PRIOR_SWIPE_COUNT } from '../qualityEstimator';
 import { type Posterior, RidgeRegression } from '../ridgeRegression';
@@ -10,11 +10,6 @@ export interface TrainingSwipe {
   isLaugh: boolean;
   /** What the swipe added to the meme's residual sum when it was stored. */
   residual: number;
-}
-
-interface TrainingMeme {
-  category: Category;
-  prior: number;
 }
 
 export interface TrainedMeme {
@@ -29,7 +24,9 @@ export interface TrainedModel {
   memes: TrainedMeme[];
 }
 
-interface MemeFit extends TrainingMeme {
+interface MemeFit {
+  category: Category;
+  prior: number;
   swipeCount: number;
   storedResidualSum: number;
   /** Over the style vector, then quality minus prior. */
@@ -60,9 +57,11 @@ function estimateMeanLaughRate(swipesByUser: SwipesByUser): number {
 }
 
 function createMemeFit(
-  { category, prior }: TrainingMeme,
+  catalog: Catalog,
+  ordinal: number,
   random: () => number,
 ): MemeFit {
+  const meme = catalog.getMeme(ordinal);
   const regression = new RidgeRegression(MEME_PRIOR_VARIANCES);
   const posterior = regression.computePosterior();
   // All-zero styles are a fixed point of the updates, so they start from noise.
@@ -70,8 +69,8 @@ function createMemeFit(
     posterior.mean[index] = (2 * random() - 1) * Math.sqrt(VARIANCE.style);
   }
   return {
-    category,
-    prior,
+    category: meme.category,
+    prior: catalog.getPrior(meme),
     swipeCount: 0,
     storedResidualSum: 0,
     posterior,
@@ -124,7 +123,7 @@ function toTrainedMeme(ordinal: number, fit: MemeFit): TrainedMeme {
   };
 }
 
-/** Fits the quality and style of every swiped meme by variational alternating least squares. */
+/** Fits the quality and style of every swiped live meme by variational alternating least squares. */
 export function fitModel(
   allSwipesByUser: SwipesByUser,
   catalog: Catalog,
@@ -133,14 +132,10 @@ export function fitModel(
   const swipesByUser = allSwipesByUser.map(swipes =>
     swipes.filter(({ ordinal }) => catalog.findMeme(ordinal)),
   );
-  const getMeme = (ordinal: number): TrainingMeme => {
-    const meme = catalog.getMeme(ordinal);
-    return { category: meme.category, prior: catalog.getPrior(meme) };
-  };
   const meanLaughRate = estimateMeanLaughRate(swipesByUser);
   const fits = new Map<number, MemeFit>();
   for (const { ordinal, residual } of swipesByUser.flat()) {
-    const fit = fits.get(ordinal) ?? createMemeFit(getMeme(ordinal), random);
+    const fit = fits.get(ordinal) ?? createMemeFit(catalog, ordinal, random);
     fit.swipeCount += 1;
     fit.storedResidualSum += residual;
     fits.set(ordinal, fit);

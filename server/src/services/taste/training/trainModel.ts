@@ -1,5 +1,5 @@
 import type { Database } from '../../../db/database';
-import { loadCatalog } from '../../deck/catalog/catalogQueries';
+import { loadCatalog } from '../catalog/catalogQueries';
 import { fitModel } from './fitModel';
 import { publishModel } from './publishModel';
 import { loadTrainingSwipes } from './trainingSwipes';

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../../db/database';
-import { DEFAULT_MEAN_LAUGH_RATE, type MemeFeatures } from '../../taste/model';
+import { DEFAULT_MEAN_LAUGH_RATE, type MemeFeatures } from '../model';
 import { Catalog } from './catalog';
 
 /** The database state that a catalog reflects. */

@@ -2,8 +2,8 @@ import { expect, test, vi } from 'vitest';
 import {
   findChanges,
   loadCatalog,
-} from '../../src/services/deck/catalog/catalogQueries';
-import { createCatalogReplica } from '../../src/services/deck/catalog/catalogReplica';
+} from '../../src/services/taste/catalog/catalogQueries';
+import { createCatalogReplica } from '../../src/services/taste/catalog/catalogReplica';
 import { createViewer, fetchCardIds, setUpDeckServer } from '../support/deck';
 import { createMeme, createUpload } from '../support/memes';
 import { updateRow } from '../support/rows';

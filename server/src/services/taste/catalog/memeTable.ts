@@ -1,9 +1,5 @@
 import { CATEGORIES } from '@kikir/common';
-import {
-  type MemeFeatures,
-  type RatedMeme,
-  STYLE_LENGTH,
-} from '../../taste/model';
+import { type MemeFeatures, type RatedMeme, STYLE_LENGTH } from '../model';
 
 const FLOAT_BYTES = Float32Array.BYTES_PER_ELEMENT;
 /** The byte offset of each field in a row. */

@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@kikir/common';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Catalog } from '../../src/services/deck/catalog/catalog';
+import type { Catalog } from '../../src/services/taste/catalog/catalog';
 import { buildCatalog } from '../support/simulation';
 
 const memeArbitrary = fc.record({

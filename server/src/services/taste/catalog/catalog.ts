@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Category } from '@kikir/common';
-import type { MemeFeatures, RatedMeme } from '../../taste/model';
-import { QualityEstimator } from '../../taste/qualityEstimator';
+import type { MemeFeatures, RatedMeme } from '../model';
+import { QualityEstimator } from '../qualityEstimator';
 import { MemeTable } from './memeTable';
 
 /** The live memes that share a category, a community, an audience language and a trial state. */
