@@ -1,4 +1,5 @@
 import { captionSchema, countCodePoints, LIMITS } from '@kikir/common';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ export function UploadScreen({
   navigation,
 }: ScreenProps<'Upload'>): ReactElement {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { handle } = useMe();
   const uploadMeme = useUploadMeme();
   const [draft, setDraft] = useState<Partial<UploadDraft>>({});
@@ -28,10 +30,10 @@ export function UploadScreen({
 
   // Runs after the render that lifts the leave confirmation.
   useEffect(() => {
-    if (uploadMeme.isSuccess) {
+    if (uploadMeme.isSuccess && isFocused) {
       navigation.goBack();
     }
-  }, [uploadMeme.isSuccess, navigation]);
+  }, [uploadMeme.isSuccess, isFocused, navigation]);
 
   function updateDraft(fields: Partial<UploadDraft>): void {
     setDraft(current => ({ ...current, ...fields }));

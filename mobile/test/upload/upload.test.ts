@@ -1,12 +1,12 @@
 import { LIMITS } from '@kikir/common';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RouteError } from '../support/memoryServer';
+import { createMemoryServer, RouteError } from '../support/memoryServer';
 import {
   openProfile,
   pressSheetButton,
   renderNewUser,
 } from '../support/profile';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { advanceTime, createPhone, pressControl } from '../support/renderApp';
 
 async function renderUpload() {
   const phone = await renderNewUser();
@@ -70,6 +70,25 @@ test('an upload without a category asks for one', async () => {
   await pickPhoto(device);
   await pressControl('Submit for review');
   expect(screen.getByText('Choose a category first.')).toBeOnTheScreen();
+});
+
+test('the progress bar shows how much of the file has been sent', async () => {
+  const server = createMemoryServer();
+  const { device, transport, launchApp } = await createPhone(
+    server,
+    server.createUser(),
+  );
+  const httpAdapter = jest.spyOn(transport, 'httpAdapter');
+  await launchApp();
+  await openProfile('Upload');
+  httpAdapter.mockImplementationOnce(config => {
+    config.onUploadProgress({ progress: 0.4 });
+    return new Promise(() => {});
+  });
+  await submitUpload(device);
+  expect(
+    screen.getByRole('progressbar', { name: 'Uploading' }),
+  ).toHaveAccessibilityValue({ now: 40 });
 });
 
 test('an upload that failed offline can be sent again', async () => {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
 import { useMe, useUpdateMe } from '../../hooks/account';
+import { useFollowRequestCount } from '../../hooks/friends';
 import { useSetPrivacy } from '../../hooks/settings';
 import { useColors } from '../../theme';
 import { LanguageToggle, MenuRow } from '../ui';
@@ -18,12 +19,17 @@ export function PreferenceSettings(): ReactElement {
   const me = useMe();
   const updateMe = useUpdateMe();
   const setPrivacy = useSetPrivacy();
+  const hasRequests = useFollowRequestCount() > 0;
   return (
     <SettingsGroup>
       <MenuRow
         icon={Lock}
         label={t('friends.private')}
-        detail={t('settings.privateHint')}
+        detail={
+          hasRequests
+            ? t('settings.privateHintWithRequests')
+            : t('settings.privateHint')
+        }
       >
         <Switch
           aria-label={t('friends.private')}

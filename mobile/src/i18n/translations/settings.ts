@@ -4,6 +4,8 @@ export const settings = defineTranslations({
   en: {
     title: 'Settings',
     privateHint: 'You approve each new follower.',
+    privateHintWithRequests:
+      'Turning this off accepts every waiting follow request.',
     categories: 'Categories',
     blockedAndMuted: 'Blocked and muted',
     terms: 'Terms',
@@ -24,6 +26,8 @@ export const settings = defineTranslations({
   tr: {
     title: 'Ayarlar',
     privateHint: 'Yeni takipçileri sen onaylarsın.',
+    privateHintWithRequests:
+      'Kapatırsan bekleyen tüm takip istekleri kabul edilir.',
     categories: 'Kategoriler',
     blockedAndMuted: 'Engellenenler ve sessize alınanlar',
     terms: 'Koşullar',
