@@ -15,7 +15,7 @@ export interface Toast {
   /** A press on the toast or on an action also dismisses it. */
   onPress?: () => void;
   actions?: ToastAction[];
-  /** Runs when the toast expires or is pressed, not when it is replaced. */
+  /** Runs when the toast expires, is pressed or is swiped away, not when it is replaced. */
   onDismiss?: () => void;
 }
 

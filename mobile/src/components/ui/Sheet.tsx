@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Modal, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { Title } from './Title';
 
-/** Slides the sheet away. `afterClose` runs once it is gone, when iOS can present another modal. */
+/** Slides the sheet away. The first `afterClose` runs once it is gone, so a double tap acts once. */
 export type CloseSheet = (afterClose?: () => void) => void;
 
 interface SheetProps {
@@ -25,7 +26,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   useEffect(() => sheetRef.current?.show(), []);
 
   const closeSheet: CloseSheet = afterClose => {
-    afterCloseRef.current = afterClose;
+    afterCloseRef.current ??= afterClose;
     sheetRef.current?.hide();
   };
 
@@ -36,21 +37,33 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     afterClose?.();
   }
 
+  // The library's own Modal takes no accessible name.
   return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled
-      onClose={handleClose}
-      containerStyle={styles.sheet}
-      indicatorStyle={styles.indicator}
-      defaultOverlayOpacity={0.45}
-      backdropProps={{ role: 'button', 'aria-label': t('general.close') }}
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={() => closeSheet()}
     >
-      <View style={styles.content}>
-        <Title size="small">{title}</Title>
-        {children(closeSheet)}
-      </View>
-    </ActionSheet>
+      <GestureHandlerRootView onAccessibilityEscape={() => closeSheet()}>
+        <ActionSheet
+          ref={sheetRef}
+          isModal={false}
+          closeOnPressBack={false}
+          gestureEnabled
+          onClose={handleClose}
+          containerStyle={styles.sheet}
+          indicatorStyle={styles.indicator}
+          defaultOverlayOpacity={0.45}
+          backdropProps={{ role: 'button', 'aria-label': t('general.close') }}
+        >
+          <View style={styles.content}>
+            <Title size="small">{title}</Title>
+            {children(closeSheet)}
+          </View>
+        </ActionSheet>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 

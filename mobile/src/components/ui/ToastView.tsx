@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/announcement';
 import { useDevice } from '../../hooks/services';
@@ -22,6 +23,7 @@ interface ToastViewProps {
 const PLAIN_DURATION_MS = 3_000;
 /** Also the time within which a report or block can be undone. */
 const INTERACTIVE_DURATION_MS = 5_000;
+const DISMISS_DRAG_DISTANCE = 16;
 
 export function ToastView({ toast }: ToastViewProps): ReactElement {
   const styles = useStyles();
@@ -44,52 +46,59 @@ export function ToastView({ toast }: ToastViewProps): ReactElement {
     action();
   }
 
+  const swipeUpGesture = Gesture.Pan()
+    .activeOffsetY(-DISMISS_DRAG_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => toasts.dismiss(toast));
+
   return (
-    <Animated.View
-      role="status"
-      entering={FadeInUp}
-      exiting={FadeOutUp}
-      style={!isInteractive && styles.passThrough}
-    >
-      <Surface
-        onPress={onPress && (() => dismissAndRun(onPress))}
-        style={styles.toast}
+    <GestureDetector gesture={swipeUpGesture}>
+      <Animated.View
+        role="status"
+        entering={FadeInUp}
+        exiting={FadeOutUp}
+        style={!isInteractive && styles.passThrough}
       >
-        {emoji !== undefined && (
-          <AppText aria-hidden allowFontScaling={false} style={styles.emoji}>
-            {emoji}
-          </AppText>
-        )}
-        <View style={styles.texts}>
-          <AppText variant="bodyBold">{title}</AppText>
-          {detail !== undefined && (
-            <AppText variant="secondary" color="quietInk">
-              {detail}
+        <Surface
+          onPress={onPress && (() => dismissAndRun(onPress))}
+          style={styles.toast}
+        >
+          {emoji !== undefined && (
+            <AppText aria-hidden allowFontScaling={false} style={styles.emoji}>
+              {emoji}
             </AppText>
           )}
-        </View>
-        {imageUrl !== undefined && (
-          <ImageView
-            uri={imageUrl}
-            resizeMode="contain"
-            style={styles.thumbnail}
-          />
-        )}
-        {actions && (
-          <View style={styles.actions}>
-            {actions.map(action => (
-              <Button
-                key={action.label}
-                label={action.label}
-                variant="tinted"
-                size="small"
-                onPress={() => dismissAndRun(action.onPress)}
-              />
-            ))}
+          <View style={styles.texts}>
+            <AppText variant="bodyBold">{title}</AppText>
+            {detail !== undefined && (
+              <AppText variant="secondary" color="quietInk">
+                {detail}
+              </AppText>
+            )}
           </View>
-        )}
-      </Surface>
-    </Animated.View>
+          {imageUrl !== undefined && (
+            <ImageView
+              uri={imageUrl}
+              resizeMode="contain"
+              style={styles.thumbnail}
+            />
+          )}
+          {actions && (
+            <View style={styles.actions}>
+              {actions.map(action => (
+                <Button
+                  key={action.label}
+                  label={action.label}
+                  variant="tinted"
+                  size="small"
+                  onPress={() => dismissAndRun(action.onPress)}
+                />
+              ))}
+            </View>
+          )}
+        </Surface>
+      </Animated.View>
+    </GestureDetector>
   );
 }
 
