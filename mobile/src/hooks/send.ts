@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 import { describeError } from '../i18n/describeError';
 import { sendMessage } from '../services/chat/sendMessage';
-import { invalidateRoutes } from '../services/queryKeys';
 import { isRefusal } from '../services/requestError';
 import { type PagedQuery, usePagedQuery } from './api';
 import { useRequestNotificationPermission } from './notifications';
@@ -66,8 +65,6 @@ export function useSendMeme(meme: Meme): (recipient: UserSummary) => void {
       detail: recipient.displayName,
       imageUrl: meme.imageUrl,
     });
-    // The recipient now leads the list of mutual friends.
-    void invalidateRoutes(account.queryClient, ['listFriends']);
     requestNotificationPermission();
   }
 

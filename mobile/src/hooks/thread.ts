@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { findMailboxThread } from '../services/chat/mailboxCache';
+import { evictOlderMessages } from '../services/chat/messageCache';
 import { removeFromOutbox } from '../services/chat/outbox';
 import {
   buildTimeline,
@@ -35,6 +36,11 @@ export function useThread(threadId: string): UseQueryResult<Thread> {
 
 /** Newest first. */
 export function useMessages(threadId: string): PagedQuery<Message> {
+  const { queryClient } = useAccount();
+  useEffect(
+    () => () => evictOlderMessages(queryClient, threadId),
+    [queryClient, threadId],
+  );
   return usePagedQuery('listMessages', { threadId });
 }
 

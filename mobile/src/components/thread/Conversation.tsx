@@ -53,7 +53,6 @@ export function Conversation({
           thread={thread}
           message={menuMessage}
           onReply={() => setReplyTo(menuMessage)}
-          onPickEmoji={() => setEmojiMessage(menuMessage)}
           onClose={() => setMenuMessage(null)}
         />
       )}

@@ -32,6 +32,10 @@ export function JumpToLatestButton({
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', bottom: SPACING.gap, alignSelf: 'center' },
+  container: {
+    position: 'absolute',
+    bottom: SPACING.gap,
+    right: SPACING.narrowGutter,
+  },
   badge: { position: 'absolute', top: -4, right: -4 },
 });

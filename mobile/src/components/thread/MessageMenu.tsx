@@ -1,7 +1,7 @@
 import type { Message, Thread } from '@kikir/common';
 import Flag from 'lucide-react-native/icons/flag';
 import Reply from 'lucide-react-native/icons/reply';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReport } from '../../hooks/reports';
@@ -9,14 +9,14 @@ import { useAccount } from '../../hooks/services';
 import { useMessageResponses } from '../../hooks/thread';
 import { formatDay, formatTime } from '../../i18n/formatDates';
 import { canRespond } from '../../services/chat/permissions';
-import { MenuRow, Sheet } from '../ui';
+import { type CloseSheet, MenuRow, Sheet } from '../ui';
+import { EmojiPicker } from './reactions/EmojiPicker';
 import { ReactionBar } from './reactions/ReactionBar';
 
 interface MessageMenuProps {
   thread: Thread;
   message: Message;
   onReply: () => void;
-  onPickEmoji: () => void;
   onClose: () => void;
 }
 
@@ -25,13 +25,13 @@ export function MessageMenu({
   thread,
   message,
   onReply,
-  onPickEmoji,
   onClose,
 }: MessageMenuProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { userId } = useAccount();
   const sendReport = useReport();
   const { ownEmoji, toggleReaction } = useMessageResponses(message);
+  const [isPickingEmoji, setIsPickingEmoji] = useState(false);
   const sentAt = new Date(message.createdAt);
   const day = formatDay(i18n, sentAt, new Date(), 'long');
 
@@ -39,36 +39,45 @@ export function MessageMenu({
     sendReport({ targetType: 'message', targetId: message.id });
   }
 
-  return (
-    <Sheet title={`${day} · ${formatTime(i18n, sentAt)}`} onClose={onClose}>
-      {closeSheet => (
-        <>
-          {canRespond(thread) && (
-            <ReactionBar
-              selectedEmoji={ownEmoji}
-              onSelect={emoji => closeSheet(() => toggleReaction(emoji))}
-              onPickEmoji={() => closeSheet(onPickEmoji)}
+  function renderContent(closeSheet: CloseSheet): ReactElement {
+    const selectEmoji = (emoji: string): void =>
+      closeSheet(() => toggleReaction(emoji));
+    if (isPickingEmoji) {
+      return <EmojiPicker selectedEmoji={ownEmoji} onSelect={selectEmoji} />;
+    }
+    return (
+      <>
+        {canRespond(thread) && (
+          <ReactionBar
+            selectedEmoji={ownEmoji}
+            onSelect={selectEmoji}
+            onPickEmoji={() => setIsPickingEmoji(true)}
+          />
+        )}
+        <View>
+          {thread.canSend && (
+            <MenuRow
+              icon={Reply}
+              label={t('chat.message.reply')}
+              onPress={() => closeSheet(onReply)}
             />
           )}
-          <View>
-            {thread.canSend && (
-              <MenuRow
-                icon={Reply}
-                label={t('chat.message.reply')}
-                onPress={() => closeSheet(onReply)}
-              />
-            )}
-            {message.senderId !== userId && (
-              <MenuRow
-                icon={Flag}
-                label={t('reports.report')}
-                isDestructive
-                onPress={() => closeSheet(reportMessage)}
-              />
-            )}
-          </View>
-        </>
-      )}
+          {message.senderId !== userId && (
+            <MenuRow
+              icon={Flag}
+              label={t('reports.report')}
+              isDestructive
+              onPress={() => closeSheet(reportMessage)}
+            />
+          )}
+        </View>
+      </>
+    );
+  }
+
+  return (
+    <Sheet title={`${day} · ${formatTime(i18n, sentAt)}`} onClose={onClose}>
+      {renderContent}
     </Sheet>
   );
 }

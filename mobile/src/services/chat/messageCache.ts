@@ -67,3 +67,15 @@ export function cacheReaction(
     replaceReaction(message, event.userId, event.emoji),
   );
 }
+
+/** Keeps the newest page only, so that reopening the thread refetches one page. */
+export function evictOlderMessages(
+  queryClient: QueryClient,
+  threadId: string,
+): void {
+  const queryKey = getPagedQueryKey('listMessages', { threadId });
+  patchQuery(queryClient, queryKey, ({ pages, pageParams }) => ({
+    pages: pages.slice(0, 1),
+    pageParams: pageParams.slice(0, 1),
+  }));
+}

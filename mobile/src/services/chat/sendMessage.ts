@@ -1,9 +1,22 @@
 import type { RouteInput } from '@kikir/common';
+import type { QueryClient } from '@tanstack/react-query';
 import type { Account } from '../account';
-import { invalidateRoutes } from '../queryKeys';
+import { getPagedQueryKey, invalidateRoutes } from '../queryKeys';
 import { isRefusal } from '../requestError';
 import { cacheMessagePreview } from './mailboxCache';
 import { cacheMessage } from './messageCache';
+import { getItems } from './pages';
+
+/** The latest recipient leads the Send sheet. Refetching now keeps its rows from moving after it opens. */
+function refreshRecipientOrder(
+  queryClient: QueryClient,
+  recipientId: string,
+): void {
+  const queryKey = getPagedQueryKey('listFriends', { kind: 'mutuals' });
+  if (getItems(queryClient.getQueryData(queryKey))[0]?.id !== recipientId) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
 
 /** Safe to repeat with the same `input`. */
 export async function sendMessage(
@@ -15,6 +28,7 @@ export async function sendMessage(
     const message = await api.call('sendMessage', input);
     cacheMessage(queryClient, message);
     cacheMessagePreview(account, message);
+    refreshRecipientOrder(queryClient, input.recipientId);
   } catch (error) {
     if (isRefusal(error)) {
       // The recipient may no longer be a friend.

@@ -6,7 +6,7 @@ import { type PressableProps, View } from 'react-native';
 import { createThemedStyles, RADII, SPACING } from '../../../theme';
 import { MemeCredit } from '../../meme/MemeCredit';
 import { MemeImage } from '../../meme/MemeImage';
-import { AppText, Touchable } from '../../ui';
+import { AppText, ImageLoader, Touchable } from '../../ui';
 
 interface MemeBubbleProps extends Omit<PressableProps, 'style'> {
   meme: Meme;
@@ -15,6 +15,13 @@ interface MemeBubbleProps extends Omit<PressableProps, 'style'> {
 const IMAGE_WIDTH = 248;
 /** A taller meme is scaled down to fit, and reads at full width in the zoom view. */
 const MAX_IMAGE_HEIGHT = 340;
+/** Leaves room for the retry button of an image that failed to load. */
+const MIN_IMAGE_HEIGHT = 104;
+
+function getImageHeight({ width, height }: Meme): number {
+  const scaledHeight = Math.round((IMAGE_WIDTH * height) / width);
+  return Math.min(Math.max(scaledHeight, MIN_IMAGE_HEIGHT), MAX_IMAGE_HEIGHT);
+}
 
 export function MemeBubble({
   meme,
@@ -23,24 +30,23 @@ export function MemeBubble({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const height = Math.min(
-    Math.round((IMAGE_WIDTH * meme.height) / meme.width),
-    MAX_IMAGE_HEIGHT,
-  );
   return (
     <View style={styles.bubble}>
-      <Touchable
-        accessibilityHint={t('chat.message.zoomHint')}
-        onPress={() => navigation.navigate('Zoom', { meme })}
-        {...pressableProps}
-      >
-        {/* The key keeps a recycled row from displaying its previous image. */}
-        <MemeImage
-          key={meme.id}
-          meme={meme}
-          style={[styles.image, { height }]}
-        />
-      </Touchable>
+      {/* The key keeps a recycled row from displaying its previous image. */}
+      <View key={meme.id} style={{ height: getImageHeight(meme) }}>
+        <ImageLoader>
+          {loadListeners => (
+            <Touchable
+              accessibilityHint={t('deck.zoomHint')}
+              onPress={() => navigation.navigate('Zoom', { meme })}
+              style={styles.image}
+              {...pressableProps}
+            >
+              <MemeImage meme={meme} style={styles.image} {...loadListeners} />
+            </Touchable>
+          )}
+        </ImageLoader>
+      </View>
       <View style={styles.footer}>
         {meme.caption !== '' && (
           <AppText variant="secondaryBold" numberOfLines={3}>
@@ -55,15 +61,16 @@ export function MemeBubble({
 
 const useStyles = createThemedStyles(colors => ({
   bubble: {
+    boxSizing: 'content-box',
+    width: IMAGE_WIDTH,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: RADII.control,
     overflow: 'hidden',
     backgroundColor: colors.card,
   },
-  image: { width: IMAGE_WIDTH, backgroundColor: colors.sunken },
+  image: { flex: 1 },
   footer: {
-    width: IMAGE_WIDTH,
     paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.smallGap,
   },
