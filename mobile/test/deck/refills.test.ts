@@ -19,6 +19,22 @@ test('the fifth stored swipe requests new cards, holding the two visible ones', 
   expect(requests[1].holding).toContain(`${memes[5].id},${memes[6].id}`);
 });
 
+test('the server can ask for a refill after every swipe', async () => {
+  const server = createMemoryServer();
+  server.createMemes(60);
+  const { transport, launchApp } = await createPhone(
+    server,
+    server.createUser(),
+  );
+  transport.interceptors.getDeck = respond => ({
+    ...respond(),
+    refillInterval: 1,
+  });
+  await launchApp();
+  await laughAtCards(2);
+  expect(transport.listRequests('getDeck')).toHaveLength(3);
+});
+
 test('the images of the next 20 cards are prefetched', async () => {
   const { memes, device } = await renderDeck();
   expect(device.imageCache.prefetch).toHaveBeenCalledWith(

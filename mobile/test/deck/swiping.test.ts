@@ -13,23 +13,20 @@ test.each([
   ['a long drag to the right', 300, 0, 'laugh'],
   ['a long drag to the left', -300, 0, 'meh'],
   ['a short flick to the right', 40, 1500, 'laugh'],
-])(
-  '%s records its verdict',
-  async (_name, translationX, velocityX, verdict) => {
-    const { memes, user } = await renderDeck();
-    await dragTopCard(translationX, velocityX);
-    expect(listStoredSwipes(user)).toEqual([[memes[0].id, verdict]]);
-    expect(getTopCardId()).toBe(memes[1].id);
-  },
-);
+])('%s records its verdict', async (_name, distance, velocityX, verdict) => {
+  const { memes, user } = await renderDeck();
+  await dragTopCard(distance, velocityX);
+  expect(listStoredSwipes(user)).toEqual([[memes[0].id, verdict]]);
+  expect(getTopCardId()).toBe(memes[1].id);
+});
 
 test.each([
   ['a short, slow drag', 40, 0],
   ['an unsteady tap', 10, 3000],
   ['a drag that is thrown back', 300, -5000],
-])('%s records nothing', async (_name, translationX, velocityX) => {
+])('%s records nothing', async (_name, distance, velocityX) => {
   const { memes, user } = await renderDeck();
-  await dragTopCard(translationX, velocityX);
+  await dragTopCard(distance, velocityX);
   expect(listStoredSwipes(user)).toEqual([]);
   expect(getTopCardId()).toBe(memes[0].id);
 });
@@ -37,8 +34,9 @@ test.each([
 test('a drag that the system cancels records nothing', async () => {
   const { user } = await renderDeck();
   await fireGesture(`drag-${getTopCardId()}`, [
-    { state: State.ACTIVE, translationX: 300 },
-    { state: State.CANCELLED, translationX: 300 },
+    { state: State.BEGAN, absoluteX: 0 },
+    { state: State.ACTIVE, absoluteX: 300 },
+    { state: State.CANCELLED, absoluteX: 300 },
   ]);
   expect(listStoredSwipes(user)).toEqual([]);
 });

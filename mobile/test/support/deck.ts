@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -24,12 +25,11 @@ export async function fireGesture(testId: string, events?: object[]) {
 }
 
 /** Drags the top card and releases it. */
-export function dragTopCard(translationX: number, velocityX = 0) {
+export function dragTopCard(distance: number, velocityX = 0) {
   return fireGesture(`drag-${getTopCardId()}`, [
-    { translationX: 0 },
-    { translationX: 0 },
-    { translationX },
-    { translationX, velocityX },
+    { state: State.BEGAN, absoluteX: 0 },
+    { state: State.ACTIVE, absoluteX: distance },
+    { state: State.END, absoluteX: distance, velocityX },
   ]);
 }
 

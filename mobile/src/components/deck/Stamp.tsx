@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { Title } from '../ui';
-import { COMMIT_FRACTION } from './releaseVerdict';
+import { COMMIT_DISTANCE } from './releaseVerdict';
 
 interface StampProps {
   verdict: Verdict;
@@ -24,7 +24,7 @@ export const Stamp = memo(function StampView({
   const { t } = useTranslation();
   const styles = useStyles();
   const isLaugh = verdict === 'laugh';
-  const commitTravel = isLaugh ? COMMIT_FRACTION : -COMMIT_FRACTION;
+  const commitTravel = isLaugh ? COMMIT_DISTANCE : -COMMIT_DISTANCE;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: clamp(travel.get() / commitTravel, 0, 1),
   }));

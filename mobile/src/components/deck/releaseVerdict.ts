@@ -1,32 +1,29 @@
 import type { Verdict } from '@kikir/common';
 
-interface Release {
-  translationX: number;
-  /** In points per second. */
-  velocityX: number;
-}
-
-/** The share of the screen's width that a card must travel. */
-export const COMMIT_FRACTION = 0.28;
+/** How far a card must travel to get a verdict, in screen widths. */
+export const COMMIT_DISTANCE = 0.28;
 /** For how long the release velocity counts towards that distance. */
 const MOMENTUM_SECONDS = 0.15;
 /** A shorter movement is an unsteady tap, however fast. */
-const MIN_FLICK_DISTANCE = 20;
+const MIN_FLICK_DISTANCE = 0.05;
 
-/** Returns the verdict of a released drag, or null if the card returns to the stack. */
+/**
+ * Returns the verdict of a released drag, or null if the card returns to the stack.
+ * `travel` is in screen widths, and `velocity` in screen widths per second.
+ */
 export function getReleaseVerdict(
-  { translationX, velocityX }: Release,
-  screenWidth: number,
+  travel: number,
+  velocity: number,
 ): Verdict | null {
   'worklet';
-  const projectedX = translationX + velocityX * MOMENTUM_SECONDS;
   // Measured towards the displayed stamp, so throwing a card back never gives the opposite verdict.
-  const projectedDistance = projectedX * Math.sign(translationX);
+  const projectedDistance =
+    (travel + velocity * MOMENTUM_SECONDS) * Math.sign(travel);
   if (
-    Math.abs(translationX) < MIN_FLICK_DISTANCE ||
-    projectedDistance < screenWidth * COMMIT_FRACTION
+    Math.abs(travel) < MIN_FLICK_DISTANCE ||
+    projectedDistance < COMMIT_DISTANCE
   ) {
     return null;
   }
-  return translationX > 0 ? 'laugh' : 'meh';
+  return travel > 0 ? 'laugh' : 'meh';
 }

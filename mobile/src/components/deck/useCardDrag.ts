@@ -1,6 +1,10 @@
 import type { Verdict } from '@kikir/common';
 import { useCallback, useEffect } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  type PanGesture,
+  type PanGestureHandlerEventPayload,
+} from 'react-native-gesture-handler';
 import {
   Easing,
   type SharedValue,
@@ -47,6 +51,7 @@ export function useCardDrag({
   const swipeCard = useSwipeCard();
   const travel = useSharedValue(verdict === null ? 0 : EXIT_TRAVEL[verdict]);
   const offsetY = useSharedValue(0);
+  const touchDownX = useSharedValue(0);
   const animatedVerdict = useSharedValue(verdict);
 
   const settleCard = useCallback(
@@ -73,23 +78,33 @@ export function useCardDrag({
     });
   }, [animatedVerdict, settleCard, verdict]);
 
+  const followPointer = ({
+    absoluteX,
+    translationY,
+  }: PanGestureHandlerEventPayload): void => {
+    'worklet';
+    if (animatedVerdict.get() === null) {
+      draggedCardId.set(memeId);
+      // translationX omits the movement before activation, which can be most of a fast flick.
+      travel.set((absoluteX - touchDownX.get()) / screenWidth);
+      offsetY.set(translationY * VERTICAL_DAMPING);
+    }
+  };
+
   const gesture = Gesture.Pan()
     .withTestId(`drag-${memeId}`)
     .enabled(isTop)
+    .maxPointers(1)
     .minDistance(ACTIVATION_DISTANCE)
-    .onStart(() => draggedCardId.set(memeId))
-    .onChange(({ changeX, changeY }) => {
-      if (animatedVerdict.get() === null) {
-        travel.set(travel.get() + changeX / screenWidth);
-        offsetY.set(offsetY.get() + changeY * VERTICAL_DAMPING);
-      }
-    })
-    .onEnd((release, isCompleted) => {
+    .onBegin(({ absoluteX }) => touchDownX.set(absoluteX))
+    .onStart(followPointer)
+    .onUpdate(followPointer)
+    .onEnd(({ velocityX }, isCompleted) => {
       if (animatedVerdict.get() !== null) {
         return;
       }
       const releaseVerdict = isCompleted
-        ? getReleaseVerdict(release, screenWidth)
+        ? getReleaseVerdict(travel.get(), velocityX / screenWidth)
         : null;
       settleCard(releaseVerdict);
       if (releaseVerdict !== null) {

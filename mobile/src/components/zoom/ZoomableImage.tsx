@@ -1,6 +1,6 @@
 import type { Meme } from '@kikir/common';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   type CommonZoomState,
@@ -22,8 +22,15 @@ export function ZoomableImage({
   meme,
   ...loadListeners
 }: ZoomableImageProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, scale: pixelRatio } = useWindowDimensions();
   const height = (width * meme.height) / meme.width;
+  // Android decodes an image at its layout size. A smaller size would blur the zoom,
+  // and a larger one can exceed the bitmap limit with a tall strip.
+  const sourceSizeStyle = {
+    width: meme.width / pixelRatio,
+    height: meme.height / pixelRatio,
+    transform: [{ scale: (width * pixelRatio) / meme.width }],
+  };
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const [isAligned, setIsAligned] = useState(false);
 
@@ -54,15 +61,16 @@ export function ZoomableImage({
       maxScale={Math.max(MIN_ZOOMED_SCALE, meme.width / width)}
       onUpdate={isAligned ? undefined : alignWhenMeasured}
     >
-      <MemeImage
-        meme={meme}
-        style={[{ width, height }, !isAligned && styles.hidden]}
-        {...loadListeners}
-      />
+      <View
+        style={[styles.frame, { width, height }, !isAligned && styles.hidden]}
+      >
+        <MemeImage meme={meme} style={sourceSizeStyle} {...loadListeners} />
+      </View>
     </ResumableZoom>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
   hidden: { opacity: 0 },
 });
