@@ -4,7 +4,7 @@ import { randomLcg } from 'd3-random';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { dealCards } from '../../src/services/deck/dealCards';
-import type { MemeFeatures } from '../../src/services/taste/model';
+import type { RatedMeme } from '../../src/services/taste/model';
 import {
   applySwipe,
   buildCatalog,
@@ -17,7 +17,7 @@ const OPPOSITE_STYLE = PUN_STYLE.map(value => -value);
 
 /** Deals to a user who has given `laughFlags` to the first memes. */
 async function dealAfterSwipes(
-  memes: Partial<MemeFeatures>[],
+  memes: Partial<RatedMeme>[],
   laughFlags: boolean[],
   cardCount: number,
 ) {

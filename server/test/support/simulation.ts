@@ -13,9 +13,10 @@ import {
   EMPTY_HISTORY,
 } from '../../src/services/swipes/swipeHistory';
 import {
-  DEFAULT_MEAN_LAUGH_RATE,
   type MemeFeatures,
   type RatedMeme,
+  type TrainedMeme,
+  UNTRAINED_MODEL,
 } from '../../src/services/taste/model';
 
 export interface SessionOptions<Card> {
@@ -29,10 +30,7 @@ export interface SessionOptions<Card> {
 export const VISIBLE_CARD_COUNT = 2;
 
 /** Builds a catalog in which each meme's ordinal is its index. By default every meme has its own creator. */
-export function buildCatalog(
-  memes: readonly Partial<MemeFeatures>[],
-  meanLaughRate = DEFAULT_MEAN_LAUGH_RATE,
-) {
+export function buildCatalog(memes: readonly Partial<RatedMeme>[]) {
   const page = memes.map((meme, ordinal): MemeFeatures => ({
     category: 'science',
     communityHash: 0,
@@ -42,11 +40,16 @@ export function buildCatalog(
     upvoteCount: 0,
     seenCount: 0,
     residualSum: 0,
-    style: null,
     ...meme,
     ordinal,
   }));
-  return Catalog.fromPages([page], meanLaughRate);
+  const trainedMemes = new Map<number, TrainedMeme>();
+  for (const [ordinal, { style }] of memes.entries()) {
+    if (style) {
+      trainedMemes.set(ordinal, { ordinal, style, residualCorrection: 0 });
+    }
+  }
+  return Catalog.fromPages([page], { ...UNTRAINED_MODEL, memes: trainedMemes });
 }
 
 export function createNewcomerState(

@@ -13,12 +13,6 @@ const memeArbitrary = fc.record({
   upvoteCount: fc.integer(),
   seenCount: fc.nat(1000),
   residualSum: fc.double({ min: -50, max: 50, noNaN: true }),
-  style: fc.option(
-    fc.array(fc.float({ min: -1, max: 1, noNaN: true }), {
-      minLength: 8,
-      maxLength: 8,
-    }),
-  ),
 });
 
 function listOrdinals(catalog: Catalog) {
@@ -76,4 +70,16 @@ test('a changed meme moves to its rank', async () => {
   );
   catalog.upsertMeme({ ...catalog.getMeme(3), residualSum: 25 });
   expect(listOrdinals(catalog)).toEqual([0, 3, 1, 2]);
+});
+
+test('a new model replaces the previous one and re-ranks the memes', async () => {
+  const catalog = await buildCatalog([{}, {}, {}]);
+  for (const ordinal of [1, 0]) {
+    const meme = { ordinal, residualCorrection: 1, style: Array(8).fill(0.1) };
+    await catalog.applyModel({
+      meanLaughRate: 0.3,
+      memes: new Map([[ordinal, meme]]),
+    });
+  }
+  expect(listOrdinals(catalog)).toEqual([0, 2, 1]);
 });

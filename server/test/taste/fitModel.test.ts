@@ -29,7 +29,9 @@ function buildSwipes(
 
 function fitMemes(swipesByUser: TrainingSwipe[][]) {
   const { memes } = fitModel(swipesByUser, catalog, randomLcg(1));
-  return memes.toSorted((first, second) => first.ordinal - second.ordinal);
+  return [...memes.values()].sort(
+    (first, second) => first.ordinal - second.ordinal,
+  );
 }
 
 test('a positive definite matrix times its inverse is the identity', () => {

@@ -5,9 +5,6 @@ import type { Category } from '@kikir/common';
 /** The length of a style or taste vector. */
 export const STYLE_LENGTH = 8;
 
-/** Applies until the first training run. */
-export const DEFAULT_MEAN_LAUGH_RATE = 1 / 3;
-
 export const VARIANCE = {
   noise: 0.15,
   // Terms of a meme
@@ -36,13 +33,31 @@ export interface MemeFeatures {
   seenCount: number;
   /** The sum, over its swipes, of the outcome minus the mean and the user's terms. */
   residualSum: number;
-  /** Null until a training run has included the meme. */
-  style: readonly number[] | null;
 }
 
 export interface RatedMeme extends MemeFeatures {
   quality: number;
+  /** Null until a training run has included the meme. */
+  style: readonly number[] | null;
 }
+
+export interface TrainedMeme {
+  ordinal: number;
+  /** Adding this to the meme's residual sum yields the fitted quality. */
+  residualCorrection: number;
+  style: readonly number[];
+}
+
+export interface TrainedModel {
+  meanLaughRate: number;
+  /** By ordinal. */
+  memes: ReadonlyMap<number, TrainedMeme>;
+}
+
+export const UNTRAINED_MODEL: TrainedModel = {
+  meanLaughRate: 1 / 3,
+  memes: new Map(),
+};
 
 /** One swipe of a user. */
 export interface Observation {

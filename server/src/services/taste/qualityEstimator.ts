@@ -68,9 +68,11 @@ export class QualityEstimator {
     return groupMean + this.estimateUpvoteEffect(getLogUpvotes(meme), 1);
   }
 
-  estimateQuality(meme: MemeFeatures): number {
+  estimateQuality(meme: MemeFeatures, residualCorrection: number): number {
     return (
-      (PRIOR_SWIPE_COUNT * this.estimatePrior(meme) + meme.residualSum) /
+      (PRIOR_SWIPE_COUNT * this.estimatePrior(meme) +
+        meme.residualSum +
+        residualCorrection) /
       (PRIOR_SWIPE_COUNT + meme.seenCount)
     );
   }

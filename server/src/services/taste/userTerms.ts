@@ -1,8 +1,8 @@
 import { CATEGORIES, type Category } from '@kikir/common';
 import {
   computeDotProduct,
-  type MemeFeatures,
   type Observation,
+  type RatedMeme,
   STYLE_LENGTH,
   VARIANCE,
 } from './model';
@@ -46,7 +46,7 @@ export function fitUserTerms(
 /** Returns bias + affinity + taste · style. */
 export function sumUserTerms(
   terms: UserTerms,
-  { category, style }: Pick<MemeFeatures, 'category' | 'style'>,
+  { category, style }: Pick<RatedMeme, 'category' | 'style'>,
 ): number {
   return (
     sumEntries(terms, USER_INTERCEPT_INDEXES[category]) +

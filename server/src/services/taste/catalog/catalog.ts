@@ -1,6 +1,6 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Category } from '@kikir/common';
-import type { MemeFeatures, RatedMeme } from '../model';
+import type { MemeFeatures, RatedMeme, TrainedModel } from '../model';
 import { QualityEstimator } from '../qualityEstimator';
 import { MemeTable } from './memeTable';
 
@@ -29,31 +29,44 @@ export class Catalog {
   private readonly communities = new Map<number, Community>();
   private readonly partitions: Partition[] = [];
 
-  private constructor(readonly meanLaughRate: number) {}
+  private constructor(private model: TrainedModel) {}
 
   static async fromPages(
     pages: AsyncIterable<MemeFeatures[]> | Iterable<MemeFeatures[]>,
-    meanLaughRate: number,
+    model: TrainedModel,
   ): Promise<Catalog> {
-    const catalog = new Catalog(meanLaughRate);
+    const catalog = new Catalog(model);
     for await (const page of pages) {
       for (const meme of page) {
         catalog.storeMeme(meme);
         catalog.ensurePartition(meme).ordinals.push(meme.ordinal);
       }
     }
-    for (const partition of catalog.partitions) {
-      catalog.sortPartition(partition);
-      await yieldToEventLoop();
-    }
+    await catalog.sortPartitions();
     return catalog;
+  }
+
+  get meanLaughRate(): number {
+    return this.model.meanLaughRate;
+  }
+
+  /** Scores switch to `model` at once. The catalog stays usable while it is re-ranked. */
+  async applyModel(model: TrainedModel): Promise<void> {
+    this.model = model;
+    await this.sortPartitions();
   }
 
   /** Returns undefined unless the meme is live. */
   findMeme(ordinal: number): RatedMeme | undefined {
     const meme = this.table.get(ordinal);
     if (meme) {
-      meme.quality = this.ensureCommunity(meme).estimator.estimateQuality(meme);
+      const trained = this.model.memes.get(ordinal);
+      const { estimator } = this.ensureCommunity(meme);
+      meme.quality = estimator.estimateQuality(
+        meme,
+        trained?.residualCorrection ?? 0,
+      );
+      meme.style = trained?.style ?? null;
     }
     return meme;
   }
@@ -99,15 +112,17 @@ export class Catalog {
   }
 
   /** Among memes of equal quality, the newest comes first. */
-  private sortPartition(partition: Partition): void {
-    const { ordinals } = partition;
-    const qualities = ordinals.map(ordinal => this.getMeme(ordinal).quality);
-    partition.ordinals = [...ordinals.keys()]
-      .sort(
-        (first, second) =>
-          qualities[second]! - qualities[first]! || second - first,
-      )
-      .map(index => ordinals[index]!);
+  private async sortPartitions(): Promise<void> {
+    for (const partition of this.partitions) {
+      partition.ordinals = partition.ordinals
+        .map(ordinal => ({ ordinal, quality: this.getMeme(ordinal).quality }))
+        .sort(
+          (first, second) =>
+            second.quality - first.quality || second.ordinal - first.ordinal,
+        )
+        .map(({ ordinal }) => ordinal);
+      await yieldToEventLoop();
+    }
   }
 
   /** Returns, by binary search, the first index whose meme has at most `quality`. */

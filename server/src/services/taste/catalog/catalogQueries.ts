@@ -1,6 +1,7 @@
 import type { Queryable } from '../../../db/database';
-import { DEFAULT_MEAN_LAUGH_RATE, type MemeFeatures } from '../model';
+import type { MemeFeatures } from '../model';
 import { Catalog } from './catalog';
+import { loadModel } from './modelQueries';
 
 /** The database state that a catalog reflects. */
 export interface CatalogVersion {
@@ -26,11 +27,8 @@ const SELECT_LIVE_FEATURES = `
          hashtext(community_key) AS "communityHash", hashtext(creator_key) AS "creatorHash",
          uploader_id IS NOT NULL AS "isUpload", language IS NOT DISTINCT FROM 'tr' AS "isTurkish",
          upvote_count AS "upvoteCount", seen_count AS "seenCount",
-         residual_sum::float8 + coalesce(residual_correction, 0) AS "residualSum",
-         to_json(style) AS style
-  FROM memes LEFT JOIN LATERAL (
-    SELECT * FROM trained_memes WHERE meme_ordinal = ordinal LIMIT 1
-  ) trained ON true
+         residual_sum::float8 AS "residualSum"
+  FROM memes
   WHERE status = 'live'`;
 
 async function* readFeaturePages(
@@ -39,30 +37,29 @@ async function* readFeaturePages(
 ): AsyncGenerator<MemeFeatures[]> {
   for (let start = 0; start <= maxOrdinal; start += LOAD_PAGE_SIZE) {
     yield database.queryRows<MemeFeatures>(
-      `${SELECT_LIVE_FEATURES} AND ordinal >= $1 AND ordinal < $2 ORDER BY ordinal`,
+      `${SELECT_LIVE_FEATURES} AND ordinal >= $1 AND ordinal < $2`,
       [start, start + LOAD_PAGE_SIZE],
     );
   }
 }
 
-/** Reads the version first, so that whatever commits during the load is found as a change. */
+/** Takes the snapshot first, so that whatever commits during the load is found as a change. */
 export async function loadCatalog(
   database: Queryable,
 ): Promise<VersionedCatalog> {
-  const { meanLaughRate, maxOrdinal, ...version } =
-    await database.queryRequiredRow<
-      CatalogVersion & { meanLaughRate: number | null; maxOrdinal: number }
-    >(
-      `SELECT pg_current_snapshot() AS snapshot,
-              (SELECT version FROM taste_model) AS "modelVersion",
-              (SELECT mean_laugh_rate FROM taste_model) AS "meanLaughRate",
-              (SELECT coalesce(max(ordinal), 0) FROM memes) AS "maxOrdinal"`,
-    );
-  const catalog = await Catalog.fromPages(
-    readFeaturePages(database, maxOrdinal),
-    meanLaughRate ?? DEFAULT_MEAN_LAUGH_RATE,
+  const { snapshot, maxOrdinal } = await database.queryRequiredRow<{
+    snapshot: string;
+    maxOrdinal: number;
+  }>(
+    'SELECT pg_current_snapshot() AS snapshot, coalesce(max(ordinal), 0) AS "maxOrdinal" FROM memes',
   );
-  return { ...version, catalog };
+  const { modelVersion, model } = await loadModel(database);
+  const pages = readFeaturePages(database, maxOrdinal);
+  return {
+    snapshot,
+    modelVersion,
+    catalog: await Catalog.fromPages(pages, model),
+  };
 }
 
 /**

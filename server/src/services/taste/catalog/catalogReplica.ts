@@ -8,6 +8,7 @@ import {
   refreshMemes,
   type VersionedCatalog,
 } from './catalogQueries';
+import { loadModel } from './modelQueries';
 
 /** This process's copy of the catalog. */
 export interface CatalogReplica {
@@ -30,17 +31,19 @@ export function createCatalogReplica(
   const runSerially = pLimit(1);
   let replica: VersionedCatalog | undefined;
   let queuedSynchronization: Promise<Catalog> | undefined;
-  let isReloading = false;
+  let isUpdatingModel = false;
 
   /** Requests keep using the previous model until the new one is complete. */
-  async function reloadInBackground(): Promise<void> {
-    isReloading = true;
+  async function updateModel(target: VersionedCatalog): Promise<void> {
+    isUpdatingModel = true;
     try {
-      replica = await loadCatalog(database);
+      const { modelVersion, model } = await loadModel(database);
+      await target.catalog.applyModel(model);
+      target.modelVersion = modelVersion;
     } catch (err) {
-      logger.warn({ err }, 'catalog reload failed');
+      logger.warn({ err }, 'taste model update failed');
     } finally {
-      isReloading = false;
+      isUpdatingModel = false;
     }
   }
 
@@ -58,8 +61,8 @@ export function createCatalogReplica(
     }
     await refreshMemes(database, current.catalog, changes.ordinals);
     current.snapshot = changes.snapshot;
-    if (changes.modelVersion !== replica.modelVersion && !isReloading) {
-      void reloadInBackground();
+    if (changes.modelVersion !== current.modelVersion && !isUpdatingModel) {
+      void updateModel(current);
     }
     return current.catalog;
   }

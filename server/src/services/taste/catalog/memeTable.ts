@@ -1,22 +1,19 @@
 import { CATEGORIES } from '@kikir/common';
-import { type MemeFeatures, type RatedMeme, STYLE_LENGTH } from '../model';
+import type { MemeFeatures, RatedMeme } from '../model';
 
-const FLOAT_BYTES = Float32Array.BYTES_PER_ELEMENT;
 /** The byte offset of each field in a row. */
 const OFFSET = {
   isPresent: 0,
   categoryIndex: 1,
   isUpload: 2,
   isTurkish: 3,
-  hasStyle: 4,
-  communityHash: 8,
-  creatorHash: 12,
-  upvoteCount: 16,
-  seenCount: 20,
-  residualSum: 24,
-  style: 32,
+  communityHash: 4,
+  creatorHash: 8,
+  upvoteCount: 12,
+  seenCount: 16,
+  residualSum: 20,
 } as const;
-const ROW_BYTES = OFFSET.style + STYLE_LENGTH * FLOAT_BYTES;
+const ROW_BYTES = 28;
 const ROWS_PER_PAGE = 1024;
 
 function getPageIndex(ordinal: number): number {
@@ -27,19 +24,11 @@ function getRowOffset(ordinal: number): number {
   return (ordinal % ROWS_PER_PAGE) * ROW_BYTES;
 }
 
-function readStyle(page: DataView, row: number): number[] {
-  const style: number[] = [];
-  for (let index = 0; index < STYLE_LENGTH; index++) {
-    style.push(page.getFloat32(row + OFFSET.style + index * FLOAT_BYTES));
-  }
-  return style;
-}
-
-/** A map from ordinal to features, in 64 bytes a meme and outside the garbage-collected heap. */
+/** A map from ordinal to features, packed outside the garbage-collected heap. */
 export class MemeTable {
   private readonly pages = new Map<number, DataView>();
 
-  /** Returns a copy, with a `quality` of 0 for the caller to set. */
+  /** Returns a copy, whose `quality` and `style` are for the caller to set. */
   get(ordinal: number): RatedMeme | undefined {
     const page = this.pages.get(getPageIndex(ordinal));
     const row = getRowOffset(ordinal);
@@ -56,7 +45,7 @@ export class MemeTable {
       upvoteCount: page.getInt32(row + OFFSET.upvoteCount),
       seenCount: page.getInt32(row + OFFSET.seenCount),
       residualSum: page.getFloat64(row + OFFSET.residualSum),
-      style: page.getUint8(row + OFFSET.hasStyle) ? readStyle(page, row) : null,
+      style: null,
       quality: 0,
     };
   }
@@ -76,15 +65,11 @@ export class MemeTable {
     );
     page.setUint8(row + OFFSET.isUpload, Number(meme.isUpload));
     page.setUint8(row + OFFSET.isTurkish, Number(meme.isTurkish));
-    page.setUint8(row + OFFSET.hasStyle, Number(meme.style !== null));
     page.setInt32(row + OFFSET.communityHash, meme.communityHash);
     page.setInt32(row + OFFSET.creatorHash, meme.creatorHash);
     page.setInt32(row + OFFSET.upvoteCount, meme.upvoteCount);
     page.setInt32(row + OFFSET.seenCount, meme.seenCount);
     page.setFloat64(row + OFFSET.residualSum, meme.residualSum);
-    meme.style?.forEach((value, index) => {
-      page.setFloat32(row + OFFSET.style + index * FLOAT_BYTES, value);
-    });
   }
 
   delete(ordinal: number): void {

@@ -1,6 +1,12 @@
 import type { Category } from '@kikir/common';
 import type { Catalog } from '../catalog/catalog';
-import { DEFAULT_MEAN_LAUGH_RATE, STYLE_LENGTH, VARIANCE } from '../model';
+import {
+  STYLE_LENGTH,
+  type TrainedMeme,
+  type TrainedModel,
+  UNTRAINED_MODEL,
+  VARIANCE,
+} from '../model';
 import { PRIOR_SWIPE_COUNT } from '../qualityEstimator';
 import { type Posterior, RidgeRegression } from '../ridgeRegression';
 import { USER_INTERCEPT_INDEXES, USER_PRIOR_VARIANCES } from '../userTerms';
@@ -10,18 +16,6 @@ export interface TrainingSwipe {
   isLaugh: boolean;
   /** What the swipe added to the meme's residual sum when it was stored. */
   residual: number;
-}
-
-export interface TrainedMeme {
-  ordinal: number;
-  /** Adding this to the meme's residual sum yields the fitted quality. */
-  residualCorrection: number;
-  style: number[];
-}
-
-export interface TrainedModel {
-  meanLaughRate: number;
-  memes: TrainedMeme[];
 }
 
 interface MemeFit {
@@ -38,7 +32,9 @@ interface MemeFit {
 type SwipesByUser = readonly (readonly TrainingSwipe[])[];
 
 const SWEEP_COUNT = 20;
-/** The number of swipes that weigh as much as DEFAULT_MEAN_LAUGH_RATE. */
+/** Bounds the model's memory in each server. The least swiped memes gain least from training. */
+const MAX_TRAINED_MEME_COUNT = 100_000;
+/** The number of swipes that weigh as much as the untrained mean laugh rate. */
 const MEAN_PRIOR_SWIPE_COUNT = 100;
 const QUALITY_INDEX = STYLE_LENGTH;
 const MEME_INTERCEPT_INDEXES = [QUALITY_INDEX];
@@ -51,7 +47,7 @@ function estimateMeanLaughRate(swipesByUser: SwipesByUser): number {
   const swipes = swipesByUser.flat();
   const laughCount = swipes.filter(swipe => swipe.isLaugh).length;
   return (
-    (laughCount + MEAN_PRIOR_SWIPE_COUNT * DEFAULT_MEAN_LAUGH_RATE) /
+    (laughCount + MEAN_PRIOR_SWIPE_COUNT * UNTRAINED_MODEL.meanLaughRate) /
     (swipes.length + MEAN_PRIOR_SWIPE_COUNT)
   );
 }
@@ -150,8 +146,9 @@ export function fitModel(
       fit.regression = new RidgeRegression(MEME_PRIOR_VARIANCES);
     }
   }
-  return {
-    meanLaughRate,
-    memes: Array.from(fits, ([ordinal, fit]) => toTrainedMeme(ordinal, fit)),
-  };
+  const entries = [...fits]
+    .sort(([, first], [, second]) => second.swipeCount - first.swipeCount)
+    .slice(0, MAX_TRAINED_MEME_COUNT)
+    .map(([ordinal, fit]) => [ordinal, toTrainedMeme(ordinal, fit)] as const);
+  return { meanLaughRate, memes: new Map(entries) };
 }

@@ -1,18 +1,19 @@
 import type { Database } from '../../../db/database';
-import type { TrainedModel } from './fitModel';
+import type { TrainedModel } from '../model';
 
 const INSERT_PAGE_SIZE = 5000;
 
 /** Replaces the stored model in one transaction. Each instance polls for its version. */
 export function publishModel(
   database: Database,
-  { meanLaughRate, memes }: TrainedModel,
+  model: TrainedModel,
 ): Promise<void> {
+  const memes = [...model.memes.values()];
   return database.runTransaction(async transaction => {
     await transaction.execute(
       `INSERT INTO taste_model (mean_laugh_rate) VALUES ($1)
        ON CONFLICT (is_current) DO UPDATE SET mean_laugh_rate = $1, version = taste_model.version + 1`,
-      [meanLaughRate],
+      [model.meanLaughRate],
     );
     await transaction.execute('DELETE FROM trained_memes');
     for (let start = 0; start < memes.length; start += INSERT_PAGE_SIZE) {

@@ -15,5 +15,5 @@ export async function trainModel(database: Database): Promise<TrainingSummary> {
   const swipesByUser = await loadTrainingSwipes(database);
   const model = fitModel(swipesByUser, catalog, Math.random);
   await publishModel(database, model);
-  return { userCount: swipesByUser.length, memeCount: model.memes.length };
+  return { userCount: swipesByUser.length, memeCount: model.memes.size };
 }
