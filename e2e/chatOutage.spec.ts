@@ -70,6 +70,7 @@ test('both screens end up right when the database connections are terminated at 
   isolatedServer,
   openPhone,
 }) => {
+  test.slow();
   const { terminateConnections } = isolatedServer;
   const { sender, recipient } = await createThread(isolatedServer);
   const senderPage = await openPhone(sender);

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSwipe } from '../support/builders';
 import {
+  createChat,
   failRequest,
   getComposer,
   openThread,
@@ -104,4 +105,15 @@ test('a refused send keeps its text and makes the thread read-only', async () =>
   expect(screen.getByText('Hello')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Message')).toBeNull();
   expect(screen.queryByText('Laugh')).toBeNull();
+});
+
+test("the curator's thread offers Laugh, but no composer", async () => {
+  const { ada, addFriend, sendMeme, launchApp } = await createChat();
+  const curator = await addFriend('Kikir', { role: 'curator' });
+  await sendMeme(curator, ada);
+  await curator.call('unfollowUser', { userId: ada.id });
+  await launchApp();
+  await openThread('Kikir');
+  expect(screen.getByRole('button', { name: 'Laugh' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
 });

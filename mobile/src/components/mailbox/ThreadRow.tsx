@@ -1,5 +1,5 @@
 import type { Thread } from '@kikir/common';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenThread, useUnreadCount } from '../../hooks/mailbox';
@@ -16,7 +16,7 @@ interface ThreadRowProps {
   now: Date;
 }
 
-export function ThreadRow({ thread, now }: ThreadRowProps): ReactElement {
+function ThreadRowView({ thread, now }: ThreadRowProps): ReactElement {
   const { t, i18n } = useTranslation();
   const openThread = useOpenThread();
   const unreadCount = useUnreadCount(thread);
@@ -66,6 +66,9 @@ export function ThreadRow({ thread, now }: ThreadRowProps): ReactElement {
     </Surface>
   );
 }
+
+/** An event re-renders only the rows that it changed or moved. */
+export const ThreadRow = memo(ThreadRowView);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },

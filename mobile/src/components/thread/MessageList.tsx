@@ -1,6 +1,6 @@
 import type { Message, Thread } from '@kikir/common';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/api';
 import { useAutoScroll } from '../../hooks/autoScroll';
@@ -35,7 +35,8 @@ export function MessageList({
   thread,
   messages,
   query,
-  ...rowActions
+  onOpenMenu,
+  onPickEmoji,
 }: MessageListProps): ReactElement {
   const { isAtEnd, isItemBottomVisible, scrollToEnd, listProps } =
     useAutoScroll<TimelineItem>();
@@ -53,23 +54,27 @@ export function MessageList({
     }
   }, [lastUnsentKey, scrollToEnd]);
 
-  function renderItem({ item }: { item: TimelineItem }): ReactElement {
-    switch (item.type) {
-      case 'day':
-        return <DayDivider timestamp={item.timestamp} />;
-      case 'unsent':
-        return <UnsentMessageRow thread={thread} message={item.message} />;
-      case 'message':
-        return (
-          <MessageRow
-            thread={thread}
-            message={item.message}
-            hasLaugh={item.hasLaugh}
-            {...rowActions}
-          />
-        );
-    }
-  }
+  const renderItem = useCallback(
+    ({ item }: { item: TimelineItem }): ReactElement => {
+      switch (item.type) {
+        case 'day':
+          return <DayDivider timestamp={item.timestamp} />;
+        case 'unsent':
+          return <UnsentMessageRow thread={thread} message={item.message} />;
+        case 'message':
+          return (
+            <MessageRow
+              thread={thread}
+              message={item.message}
+              hasLaugh={item.hasLaugh}
+              onOpenMenu={onOpenMenu}
+              onPickEmoji={onPickEmoji}
+            />
+          );
+      }
+    },
+    [thread, onOpenMenu, onPickEmoji],
+  );
 
   return (
     <View style={styles.container}>
