@@ -1,6 +1,7 @@
 import { LIMITS } from '@kikir/common';
 import { createImage } from '@kikir/server/test/sources/support/images';
 import { swipeMemes } from '@kikir/server/test/support/swipes';
+import { getTopCard } from './support/deck';
 import { expect, test } from './support/fixtures';
 import { openProfile } from './support/profile';
 import { pickImage } from './support/upload';
@@ -69,7 +70,7 @@ test('Acceptance 11: Upload validation', async ({
     await expect
       .poll(async () => (await viewer.call('getDeck')).cards)
       .toContainEqual(expect.objectContaining({ uploaderId: uploader.id }));
-    const topCard = (await openPhone(viewer)).getByTestId('top-card');
+    const topCard = getTopCard(await openPhone(viewer));
     await expect(topCard).toContainText(CAPTION);
     await expect(topCard).toContainText(`by ${uploader.handle} · Kikir`);
   });
