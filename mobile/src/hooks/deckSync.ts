@@ -46,11 +46,16 @@ export function useImagePrefetch(): void {
   const { imageCache } = useDevice();
   const isOnline = useIsOnline();
   const cachedCards = useDeckQuery().data?.cards;
+  const requestedUrlsRef = useRef<string[]>([]);
   useEffect(() => {
-    if (cachedCards && isOnline) {
-      imageCache.prefetch(
-        getRemainingCards(account).map(card => card.imageUrl),
-      );
+    // Emptied offline, so that a reconnection repeats any interrupted download.
+    const urls = isOnline
+      ? getRemainingCards(account).map(card => card.imageUrl)
+      : [];
+    const newUrls = urls.filter(url => !requestedUrlsRef.current.includes(url));
+    requestedUrlsRef.current = urls;
+    if (newUrls.length > 0) {
+      imageCache.prefetch(newUrls);
     }
   }, [account, imageCache, cachedCards, isOnline]);
 }
