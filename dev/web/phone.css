@@ -48,3 +48,8 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* A phone composites animated views. Without this, Chromium rasterizes them in every frame. */
+[style*='transform'] {
+  will-change: transform;
+}
