@@ -8,18 +8,17 @@ export async function startStack() {
   const sandbox = await createSandbox();
   const environment = { ...sandbox.environment, LOG_LEVEL: 'error' };
   const url = environment.PUBLIC_URL;
-  const [server, preview] = await Promise.all([
-    startSampleServer(
-      createDevelopmentDependencies(environment),
-      environment.SOURCES_FILE,
-    ),
-    startPreviewServer({
-      mode: 'production',
-      port: 0,
-      serverUrl: url,
-      mailServer: sandbox.mailServer,
-    }),
-  ]);
+  // In turn, because the build blocks the event loop for longer than a database timeout.
+  const preview = await startPreviewServer({
+    mode: 'production',
+    port: 0,
+    serverUrl: url,
+    mailServer: sandbox.mailServer,
+  });
+  const server = await startSampleServer(
+    createDevelopmentDependencies(environment),
+    environment.SOURCES_FILE,
+  );
 
   return {
     url,

@@ -6,10 +6,15 @@ export interface SampleUser extends ApiClient {
   id: string;
 }
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const STREAK_DAY_COUNT = 4;
 /** One less than the second level needs, so that the next laugh is a level-up. */
 const SEEDED_LAUGH_COUNT = 9;
+
+function getPastTimestamp(daysAgo: number): string {
+  const date = new Date();
+  date.setDate(date.getDate() - daysAgo);
+  return date.toISOString();
+}
 
 /** Spreads the swipes over the days before today. Every `mehInterval`th card is a meh. */
 async function swipeCards(
@@ -23,9 +28,7 @@ async function swipeCards(
       memeId: card.id,
       verdict: index % mehInterval === 0 ? 'meh' : 'laugh',
       isExploration: card.isExploration,
-      at: new Date(
-        Date.now() - (1 + (index % STREAK_DAY_COUNT)) * MS_PER_DAY,
-      ).toISOString(),
+      at: getPastTimestamp(1 + (index % STREAK_DAY_COUNT)),
     })),
   });
 }

@@ -1,12 +1,9 @@
-import { execFile } from 'node:child_process';
-import os from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
 import { createSandbox } from '@kikir/dev/sandbox';
-import { SERVER_DIRECTORY, startServerProcess } from '@kikir/dev/serverProcess';
+import { startServerProcess } from '@kikir/dev/serverProcess';
 import getPort from 'get-port';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startInstance } from '../realtime/instances';
+import { runBuiltCommand } from '../support/builtCommand';
 import { waitForBlockedBackend } from '../support/locks';
 import { createMemes } from '../support/memes';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -15,17 +12,6 @@ import { swipeMemes } from '../support/swipes';
 import { createUser } from '../support/users';
 
 const server = await setUpTestServer();
-
-function runBuiltCommand([fileName, ...commandArguments], environment = {}) {
-  return promisify(execFile)(
-    process.execPath,
-    [path.join(SERVER_DIRECTORY, 'dist', fileName), ...commandArguments],
-    {
-      cwd: os.tmpdir(),
-      env: { ...process.env, ...server.sandbox.environment, ...environment },
-    },
-  );
-}
 
 describe('startup', () => {
   test('two instances migrate an empty database at the same time', async () => {
@@ -46,7 +32,7 @@ describe('startup', () => {
 
   test('a wrong setting stops the server with one line that names it', async () => {
     await expect(
-      runBuiltCommand(['main.js'], { PORT: 'eighty' }),
+      runBuiltCommand(server, ['main.js'], { PORT: 'eighty' }),
     ).rejects.toMatchObject({
       code: 1,
       stderr: 'Invalid settings. PORT: must be an integer from 1 to 65535\n',
@@ -79,13 +65,17 @@ test('SIGTERM lets a request in flight finish', async () => {
 describe('the admin command', () => {
   test('makes an account staff', async () => {
     const user = await createUser(server);
-    await runBuiltCommand(['admin.js', 'staff', user.email.toUpperCase()]);
+    await runBuiltCommand(server, [
+      'admin.js',
+      'staff',
+      user.email.toUpperCase(),
+    ]);
     expect((await user.call('getMe')).role).toBe('staff');
   });
 
   test('returns when its job is done', async () => {
     await swipeMemes(await createUser(server), await createMemes(server, 5));
-    await runBuiltCommand(['admin.js', 'job', 'train']);
+    await runBuiltCommand(server, ['admin.js', 'job', 'train']);
     expect(
       await server.database.queryRows('SELECT FROM taste_model'),
     ).toHaveLength(1);
@@ -93,7 +83,7 @@ describe('the admin command', () => {
 
   test('prints its usage for an unknown job', async () => {
     await expect(
-      runBuiltCommand(['admin.js', 'job', 'unknown']),
+      runBuiltCommand(server, ['admin.js', 'job', 'unknown']),
     ).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('Usage:'),
