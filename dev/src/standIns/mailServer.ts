@@ -15,16 +15,25 @@ export interface MailServer {
   /** Newest first. */
   inbox: ReceivedMail[];
   getLatestCode(email: string): string;
+  /** Makes RCPT TO fail for `email` with an enhanced status code, such as 5.1.1. */
+  rejectRecipient(email: string, statusCode: string): void;
   stop(): Promise<void>;
 }
 
 /** Starts an SMTP server on loopback that keeps every message in memory. */
 export async function startMailServer(): Promise<MailServer> {
   const inbox: ReceivedMail[] = [];
+  const statusCodesByRecipient = new Map<string, string>();
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      const statusCode = statusCodesByRecipient.get(address);
+      callback(
+        statusCode ? new Error(`${statusCode} <${address}>: rejected`) : null,
+      );
+    },
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of envelope.rcptTo) {
@@ -51,6 +60,9 @@ export async function startMailServer(): Promise<MailServer> {
         throw new Error(`The inbox has no sign-in code for ${email}`);
       }
       return code;
+    },
+    rejectRecipient(email, statusCode) {
+      statusCodesByRecipient.set(email, statusCode);
     },
     stop: () => new Promise(resolve => smtpServer.close(resolve)),
   };
