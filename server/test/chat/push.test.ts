@@ -1,6 +1,7 @@
 import { beforeEach, expect, test, vi } from 'vitest';
 import { createThread, sendMeme, sendText } from '../support/messages';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { createUser } from '../support/users';
 
 const send = vi.fn();
 const server = await setUpTestServer({
@@ -44,6 +45,15 @@ test('a repeated laugh is announced to the sender once', async () => {
     title: recipient.displayName,
     body: '😂 Laughed at your meme',
   });
+});
+
+test("a device that another account registers gets none of the first account's messages", async () => {
+  const { sender, recipient } = await createThread(server);
+  const nextOwner = await createUser(server);
+  await recipient.call('updateMe', { pushToken: 'token' });
+  await nextOwner.call('updateMe', { pushToken: 'token' });
+  await sendText(sender, recipient);
+  expect(send).not.toHaveBeenCalled();
 });
 
 test('a user without a push token gets no notification', async () => {

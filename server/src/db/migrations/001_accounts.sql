@@ -31,6 +31,7 @@ CREATE TABLE users (
 );
 
 CREATE UNIQUE INDEX users_single_curator ON users (role) WHERE role = 'curator';
+CREATE INDEX ON users USING hash (push_token);
 
 INSERT INTO users (handle, display_name, role) VALUES ('kikir', 'Kikir', 'curator');
 
