@@ -39,6 +39,16 @@ test('a repost is listed with the meme that it repeats', async () => {
   expect((await findPendingUpload(memeId)).duplicateOf).toEqual(original);
 });
 
+test("a repost does not show a deleted account's upload", async () => {
+  const firstUploader = await createUser(server);
+  const original = await createUpload(server, firstUploader);
+  const { memeId } = await createPendingUpload({
+    duplicate_of_id: original.id,
+  });
+  await firstUploader.call('deleteMe');
+  expect((await findPendingUpload(memeId)).duplicateOf).toBeNull();
+});
+
 test('approving makes the upload live and removes it from the queue', async () => {
   const { memeId } = await createPendingUpload();
   await staff.call('approveMeme', { memeId });

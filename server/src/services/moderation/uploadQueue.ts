@@ -14,6 +14,7 @@ import {
 } from '../../db/pagination';
 import { ApiError } from '../../errors';
 import { MEME_COLUMNS, type MemeRow, toMeme } from '../memes/memeRow';
+import { IS_VISIBLE_TO_STAFF_SQL } from './joinedMeme';
 import { runStaffCommand } from './staffCommand';
 
 interface PendingUploadRow extends MemeRow, CursorRow {
@@ -37,7 +38,7 @@ export async function listPendingUploads(
     [getUpperBound(cursor)],
   );
   const originals = await database.queryRows<MemeRow>(
-    `SELECT ${MEME_COLUMNS} FROM memes WHERE id = ANY($1)`,
+    `SELECT ${MEME_COLUMNS} FROM memes WHERE id = ANY($1) AND ${IS_VISIBLE_TO_STAFF_SQL}`,
     [rows.flatMap(row => row.duplicate_of_id ?? [])],
   );
   return toPage(rows, row => {
