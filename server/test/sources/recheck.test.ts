@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { recheckJob } from '../../src/jobs/recheck';
+import { purgeAccount } from '../../src/services/deletion/purgeAccount';
 import { createMeme, createUpload } from '../support/memes';
+import { sendMeme } from '../support/messages';
 import { createFriends, createUser } from '../support/users';
 import { createImage, reencodeImage } from './support/images';
 import { setUpIngestServer } from './support/setUpIngestServer';
@@ -164,12 +165,16 @@ describe('retirement', () => {
   test('a meme that someone sent stays', async () => {
     const [sender, recipient] = await createFriends(server);
     const meme = await createMeme(server, { created_at });
-    await sender.call('sendMessage', {
-      id: randomUUID(),
-      recipientId: recipient.id,
-      kind: 'meme',
-      memeId: meme.id,
-    });
+    await sendMeme(sender, recipient, meme);
+    expect(await runRecheck()).toMatchObject({ status: 'live' });
+  });
+
+  test("a saved laugh stays after its sender's account is purged", async () => {
+    const [sender, recipient] = await createFriends(server);
+    const meme = await createMeme(server, { created_at });
+    const { id: messageId } = await sendMeme(sender, recipient, meme);
+    await recipient.call('laughAtMessage', { messageId });
+    await purgeAccount(server.context, sender.id);
     expect(await runRecheck()).toMatchObject({ status: 'live' });
   });
 

@@ -14,6 +14,7 @@ export function retireUnusedMemes(database: Queryable): Promise<number> {
        WHERE source_type <> 'user' AND status = 'live' AND laugh_count = 0
          AND created_at < now() - make_interval(days => $1)
          AND NOT EXISTS (SELECT FROM messages WHERE messages.meme_id = memes.id)
+         AND NOT EXISTS (SELECT FROM message_laughs WHERE message_laughs.meme_id = memes.id)
        FOR UPDATE SKIP LOCKED
      )`,
     [RETIREMENT_AGE_DAYS],
