@@ -113,6 +113,15 @@ describe('a block', () => {
       .toMatchObject({ threadId, unread: 0, unreadTotal: 0 });
   });
 
+  test('outdates the unread event of an earlier message', async () => {
+    const [sender, recipient] = await createFriends(server);
+    const device = await connectDevice(server, recipient);
+    await sendText(sender, recipient);
+    await recipient.call('blockUser', { userId: sender.id });
+    const [before, after] = await device.waitForPayloads('thread.unread', 2);
+    expect(after.revision).toBeGreaterThan(before.revision);
+  });
+
   test.each(THREAD_ROUTES)('gives the blocker 404 from %s', async routeName => {
     const thread = await createThread(server);
     await thread.recipient.call('blockUser', { userId: thread.sender.id });

@@ -37,6 +37,19 @@ export async function publishUnread(
   realtime.emitToUser(userId, 'thread.unread', event);
 }
 
+/** Publishes counts that changed because a thread was hidden or shown, which no other write records. */
+async function publishNewRevision(
+  context: ServerContext,
+  userId: string,
+  threadId: string,
+): Promise<void> {
+  await context.database.execute(
+    'UPDATE unread_revisions SET revision = revision + 1 WHERE user_id = $1',
+    [userId],
+  );
+  await publishUnread(context, userId, threadId);
+}
+
 /** Call after `userId` has blocked or unblocked `peerId`. */
 export async function publishUnreadForPair(
   context: ServerContext,
@@ -49,7 +62,7 @@ export async function publishUnreadForPair(
     [userId, peerId],
   );
   if (member) {
-    await publishUnread(context, userId, member.thread_id);
+    await publishNewRevision(context, userId, member.thread_id);
   }
 }
 
@@ -66,6 +79,6 @@ export async function publishUnreadToPeers(
     [userId],
   );
   for (const member of members) {
-    await publishUnread(context, member.user_id, member.thread_id);
+    await publishNewRevision(context, member.user_id, member.thread_id);
   }
 }
