@@ -21,6 +21,13 @@ export class RateLimitError extends ApiError {
   }
 }
 
+export function createBodyTooLargeError(maxBytes: number): ApiError {
+  return new ApiError(
+    'body_too_large',
+    `The request body exceeds ${maxBytes} bytes`,
+  );
+}
+
 /** A failure that the operator can fix. A command prints its message without a stack trace. */
 export class ConfigurationError extends Error {}
 

@@ -1,7 +1,7 @@
 import { type ErrorBody, STATUS_BY_ERROR_CODE } from '@kikir/common';
 import type { ErrorRequestHandler, Request } from 'express';
 import { z } from 'zod';
-import { ApiError, RateLimitError } from '../errors';
+import { ApiError, createBodyTooLargeError, RateLimitError } from '../errors';
 import type { Logger } from '../logger';
 
 /** What Express and its body parsers throw for a malformed request. */
@@ -21,10 +21,7 @@ export function toApiError(error: unknown): ApiError {
   }
   return clientError.limit === undefined
     ? new ApiError('invalid_input', `Malformed request: ${clientError.message}`)
-    : new ApiError(
-        'body_too_large',
-        `The request body exceeds ${clientError.limit} bytes`,
-      );
+    : createBodyTooLargeError(clientError.limit);
 }
 
 export function rejectUnknownRoute(request: Request): never {

@@ -3,10 +3,9 @@ import { LIMITS } from '@kikir/common';
 import type { Request } from 'express';
 import multer from 'multer';
 import { ApiError, getErrorMessage } from '../errors';
-import type { BodyReader } from './parseInput';
+import { type BodyReader, getDeclaredBodyBytes } from './parseInput';
 
 const IMAGE_FIELD = 'image';
-const BYTES_PER_MB = 1024 * 1024;
 /** The image, with room for the text fields and part headers. */
 const MAX_BODY_BYTES = LIMITS.maxUploadBytes + LIMITS.maxJsonBodyBytes;
 
@@ -15,7 +14,7 @@ const readMultipartBody: BodyReader = promisify(
     storage: multer.memoryStorage(),
     limits: {
       fileSize: LIMITS.maxUploadBytes,
-      fieldSize: 8 * 1024,
+      fieldSize: LIMITS.maxJsonBodyBytes,
       fieldNestingDepth: 0,
       parts: 10,
     },
@@ -25,14 +24,13 @@ const readMultipartBody: BodyReader = promisify(
 function createTooLargeError(): ApiError {
   return new ApiError(
     'image_too_large',
-    `The image exceeds the size limit of ${LIMITS.maxUploadBytes / BYTES_PER_MB} MB (${LIMITS.maxUploadBytes} bytes)`,
+    `The image exceeds the size limit of ${LIMITS.maxUploadMegabytes} MB (${LIMITS.maxUploadBytes} bytes)`,
   );
 }
 
 /** Buffers the upload in memory, so that a refused file never touches the disk. */
 export const readUploadBody: BodyReader = async (request, response) => {
-  // multer reports an error only after it has read the whole body.
-  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
+  if (getDeclaredBodyBytes(request) > MAX_BODY_BYTES) {
     throw createTooLargeError();
   }
   try {

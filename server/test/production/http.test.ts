@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import http from 'node:http';
+import { expect, onTestFinished, test } from 'vitest';
 import { createLogger } from '../../src/logger';
 import { createUpload } from '../support/memes';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -18,6 +20,26 @@ test('responses carry HSTS and are not cached', async () => {
     'cache-control': 'no-store',
   });
 });
+
+test.each(['/swipes', '/memes'])(
+  'POST %s refuses an oversized body before it arrives',
+  async path => {
+    const { token } = await createUser(server);
+    const request = http.request(server.url + path, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Length': 100_000_000,
+      },
+    });
+    onTestFinished(() => {
+      request.destroy();
+    });
+    request.flushHeaders();
+    const [response] = await once(request, 'response');
+    expect(response.statusCode).toBe(413);
+  },
+);
 
 test('the request log holds no token, address or image key', async () => {
   const user = await createUser(server);

@@ -88,6 +88,7 @@ describe('refusals', () => {
 
   test.each([
     ['caption', 'a'.repeat(201)],
+    ['caption', 'a'.repeat(9000)],
     ['category', 'politics'],
   ])('an invalid %s is named', async (field, value) => {
     await expect(
