@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
-import { foldCase } from '../rules/text';
+import { foldCase, removeInvisibleCharacters } from '../rules/text';
 import { userSchema } from './account';
 import {
   createNonBlankTextSchema,
@@ -15,6 +15,7 @@ const MAX_ATTEMPT_ID_LENGTH = 100;
 
 export const emailSchema = z
   .string()
+  .overwrite(removeInvisibleCharacters)
   .trim()
   .max(MAX_EMAIL_LENGTH)
   .overwrite(foldCase)
@@ -22,6 +23,7 @@ export const emailSchema = z
 
 export const signInCodeSchema = z
   .string()
+  .overwrite(removeInvisibleCharacters)
   .overwrite(code => code.replace(/\s/g, ''))
   .regex(
     new RegExp(`^\\d{${LIMITS.signInCodeLength}}$`),

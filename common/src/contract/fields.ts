@@ -20,12 +20,11 @@ export const timezoneSchema = z
   .string()
   .refine(isTimezone, 'must be an IANA time zone, such as Europe/Istanbul');
 
-export const emojiSchema = z
-  .string()
-  .regex(
-    new RegExp(`^(?:${createEmojiPattern().source})$`),
-    'must be exactly one emoji',
-  );
+export const emojiSchema = z.string().regex(
+  // Some keyboards append a redundant variation selector.
+  new RegExp(`^(?:${createEmojiPattern().source})\ufe0f?$`),
+  'must be exactly one emoji',
+);
 
 /** Trimmed text of at most `maxLength` code points. It may be empty. */
 export function createTextSchema(maxLength: number): z.ZodString {

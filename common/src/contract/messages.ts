@@ -65,9 +65,11 @@ export const messageRoutes = {
       messageEnvelopeSchema.extend({
         kind: z.literal('meme'),
         memeId: idSchema,
+        text: z.null('must be absent from a meme message').optional(),
       }),
       messageEnvelopeSchema.extend({
         kind: z.literal('text'),
+        memeId: z.null('must be absent from a text message').optional(),
         text: messageTextSchema,
       }),
     ]),

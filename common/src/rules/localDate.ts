@@ -2,6 +2,7 @@
 export type LocalDate = string;
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
+const ASCII_PATTERN = /^[ -~]+$/;
 
 // Constructing a formatter costs far more than using one. Time zone names are
 // case-insensitive, so lowercase keys bound the cache to the number of zones.
@@ -25,7 +26,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 export function isTimezone(name: string): boolean {
   try {
     getFormatter(name);
-    return true;
+    // Some other characters lowercase to ASCII, and would match a cached name.
+    return ASCII_PATTERN.test(name);
   } catch {
     return false;
   }

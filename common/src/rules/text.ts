@@ -1,13 +1,18 @@
-/** White space, and the zero-width, direction and filler characters that also render as nothing. */
-const BLANK_PATTERN =
-  /^[\s\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\u2800\u3164]*$/;
+/** Zero-width, direction and filler characters, which copied text often carries. */
+const INVISIBLE_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+/** White space, control characters and the empty Braille pattern. */
+const BLANK_PATTERN = /^[\s\p{Control}\u2800]*$/u;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_PATTERN, '');
+}
+
 export function isBlank(text: string): boolean {
-  return BLANK_PATTERN.test(text);
+  return BLANK_PATTERN.test(removeInvisibleCharacters(text));
 }
 
 /** Lowercases `text`, mapping İ, I, ı and i to the same letter. */
@@ -18,5 +23,5 @@ export function foldCase(text: string): string {
 
 /** Converts a handle as people type it, such as " @Deniz ", to its stored form. */
 export function normalizeHandle(typedHandle: string): string {
-  return foldCase(typedHandle.replace(/[\s@]/g, ''));
+  return foldCase(removeInvisibleCharacters(typedHandle).replace(/[\s@]/g, ''));
 }

@@ -108,6 +108,17 @@ describe('a send is refused', () => {
     });
   });
 
+  test.each(['meme', 'text'])(
+    'when a %s message has both a meme and a text',
+    async kind => {
+      const [sender, recipient] = await createFriends(server);
+      const { id: memeId } = await createMeme(server);
+      await expect(
+        sendText(sender, recipient, { kind, memeId }),
+      ).rejects.toMatchObject({ status: 400 });
+    },
+  );
+
   test.each([
     ['pending', { is_approved: false }],
     ['hidden', { is_hidden_by_staff: true }],

@@ -16,8 +16,8 @@ export interface MessageDraft {
   senderId: string;
   recipientId: string;
   kind: Message['kind'];
-  memeId?: string;
-  text?: string;
+  memeId?: string | null;
+  text?: string | null;
   replyToId?: string | null;
 }
 
