@@ -74,6 +74,7 @@ export function HandleScreen(): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="next"
+        submitBehavior="submit"
         autoFocus
       />
       <TextField

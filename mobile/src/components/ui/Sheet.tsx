@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Keyboard, Modal, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
@@ -16,14 +16,21 @@ interface SheetProps {
   children: (closeSheet: CloseSheet) => ReactNode;
 }
 
-/** A bottom sheet that opens when it mounts. */
+/**
+ * A bottom sheet that opens when it mounts. Its content must scroll with the ScrollView or
+ * FlatList of react-native-actions-sheet: on Android, the sheet's pan gesture cancels any other.
+ */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef<ActionSheetRef>(null);
   const afterCloseRef = useRef<() => void>(undefined);
 
-  useEffect(() => sheetRef.current?.show(), []);
+  useEffect(() => {
+    // ActionSheet avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    sheetRef.current?.show();
+  }, []);
 
   const closeSheet: CloseSheet = afterClose => {
     afterCloseRef.current ??= afterClose;
@@ -69,6 +76,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   sheet: {
+    // In the dark scheme, the backdrop alone leaves the edge invisible.
+    boxShadow: `0 -1px 0 ${colors.line}`,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.page,
