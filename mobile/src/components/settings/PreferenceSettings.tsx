@@ -32,7 +32,8 @@ export function PreferenceSettings(): ReactElement {
         }
       >
         <Switch
-          aria-label={t('friends.private')}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={t('friends.private')}
           value={
             setPrivacy.isPending ? setPrivacy.variables.isPrivate : me.isPrivate
           }

@@ -1,11 +1,10 @@
 import type { Message } from '@kikir/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/api';
 import { loadNextPage } from '../../services/loadNextPage';
-import { useColors } from '../../theme';
-import { AppText, Button } from '../ui';
+import { AppText, Button, Spinner } from '../ui';
 
 interface OlderMessagesStatusProps {
   query: PagedQuery<Message>;
@@ -16,7 +15,6 @@ export function OlderMessagesStatus({
   query,
 }: OlderMessagesStatusProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
 
   function renderStatus(): ReactElement {
     if (query.isPaused) {
@@ -36,12 +34,7 @@ export function OlderMessagesStatus({
         />
       );
     }
-    return (
-      <ActivityIndicator
-        color={colors.accent}
-        aria-label={t('general.loading')}
-      />
-    );
+    return <Spinner />;
   }
 
   return (

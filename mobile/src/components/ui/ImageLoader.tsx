@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ImageViewProps } from '../../device/types';
 import { useIsOnline } from '../../hooks/connectivity';
 import { SPACING, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Spinner } from './Spinner';
 
 export type LoadListeners = Pick<ImageViewProps, 'onLoad' | 'onError'>;
 
@@ -54,13 +55,7 @@ export function ImageLoader({
 
   return (
     <View style={[styles.container, { backgroundColor: colors.sunken }]}>
-      {status === 'slow' && (
-        <ActivityIndicator
-          color={colors.quietInk}
-          aria-label={t('general.loading')}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {status === 'slow' && <Spinner style={StyleSheet.absoluteFill} />}
       {status === 'failed' ? (
         <View style={styles.failure}>
           <AppText color="quietInk">{t('deck.imageFailed')}</AppText>

@@ -3,10 +3,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeError } from '../../i18n/describeError';
-import { SPACING, useColors } from '../../theme';
+import { SPACING } from '../../theme';
 import { EmptyState } from './EmptyState';
+import { Spinner } from './Spinner';
 
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
@@ -17,7 +18,6 @@ interface QueryFallbackProps {
 /** Stands in for data that is not there: loading, offline, or failed with a retry. */
 export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
 
   if (query.fetchStatus === 'paused') {
     return <EmptyState icon={WifiOff} message={t('general.offlineHint')} />;
@@ -32,10 +32,9 @@ export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
     );
   }
   return (
-    <ActivityIndicator
+    <Spinner
       size="large"
-      color={colors.accent}
-      aria-label={t('general.loading')}
+
       style={styles.spinner}
     />
   );

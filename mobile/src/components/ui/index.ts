@@ -24,6 +24,7 @@ export * from './ScrollBody';
 export * from './SearchInput';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './Spinner';
 export * from './Surface';
 export * from './Tag';
 export * from './TextField';
