@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { hasUnsentMessages } from '../services/chat/outbox';
 import { type RouteMutation, useRouteMutation, useRouteQuery } from './api';
 import { RELATIONSHIP_ROUTES } from './friends';
 import { useAccount, useAppServices } from './services';
@@ -13,15 +14,16 @@ export function useSetPrivacy(): RouteMutation<'updateMe'> {
   return useRouteMutation('updateMe', { invalidates: RELATIONSHIP_ROUTES });
 }
 
-/** Sends the queued writes and signs out. If any remain, it calls `onUnsentWrites` instead. */
+/** Sends the queued writes and signs out. If a write or a message remains unsent, it calls `onUnsentWrites` instead. */
 export function useSignOut(
   onUnsentWrites: () => void,
 ): UseMutationResult<void, Error, void> {
   const { session } = useAppServices();
-  const { queue } = useAccount();
+  const { queue, queryClient } = useAccount();
   return useMutation({
     async mutationFn() {
-      if (await queue.flush()) {
+      const isQueueEmpty = await queue.flush();
+      if (isQueueEmpty && !hasUnsentMessages(queryClient)) {
         await session.signOut();
       } else {
         onUnsentWrites();

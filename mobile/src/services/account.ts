@@ -26,8 +26,10 @@ export interface Account {
   queryClient: QueryClient;
   queue: OfflineQueue;
   createSocket(): EventSocket;
-  /** Erases the cached reads and images, and stops the queue. */
+  /** Erases the cached reads and images. Queued writes, unsent messages and drafts wait for the next sign-in. */
   close(): Promise<void>;
+  /** Erases all of the account's data from this phone. */
+  destroy(): Promise<void>;
 }
 
 export async function openAccount(
@@ -54,7 +56,14 @@ export async function openAccount(
     createSocket: () => transport.createSocket(serverUrl, token),
     async close() {
       queue.close();
-      await Promise.all([cache.destroy(), device.imageCache.clear()]);
+      await Promise.all([cache.close(), device.imageCache.clear()]);
+    },
+    async destroy() {
+      await Promise.all([
+        queue.destroy(),
+        cache.destroy(),
+        device.imageCache.clear(),
+      ]);
     },
   };
 }

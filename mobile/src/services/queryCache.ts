@@ -7,13 +7,16 @@ import {
 } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 import type { Device } from '../device/types';
 import { hasErrorCode, isRefusal } from './requestError';
 
-export interface QueryCache {
+interface QueryCache {
   queryClient: QueryClient;
+  /** Stops persisting, and reduces the stored copy to the drafts and unsent messages. */
+  close(): Promise<void>;
   /** Stops persisting and erases the stored copy. */
   destroy(): Promise<void>;
 }
@@ -39,13 +42,18 @@ function shouldRetry(failureCount: number, error: Error): boolean {
   );
 }
 
+/** True for drafts and unsent messages, which cannot be refetched. */
+function isLocalQuery({ queryKey: [name] }: Query): boolean {
+  return name === 'draft' || name === 'outbox';
+}
+
 /** Unlike the default, this keeps data whose last refetch failed: that is what offline use needs. */
 function shouldPersistQuery(query: Query): boolean {
   const { data, dataUpdatedAt } = query.state;
   const isRecent = Date.now() - dataUpdatedAt < UNUSED_RESULT_LIFETIME_MS;
   return (
     data !== undefined &&
-    (isRecent || query.getObserversCount() > 0) &&
+    (isRecent || isLocalQuery(query) || query.getObserversCount() > 0) &&
     !UNPERSISTED_ROUTES.includes(query.queryKey[0] as RouteName)
   );
 }
@@ -97,6 +105,13 @@ export async function openQueryCache(
 
   return {
     queryClient,
+    async close() {
+      unsubscribe();
+      await persistQueryClientSave({
+        ...options,
+        dehydrateOptions: { shouldDehydrateQuery: isLocalQuery },
+      });
+    },
     async destroy() {
       isDestroyed = true;
       unsubscribe();

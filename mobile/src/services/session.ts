@@ -8,7 +8,7 @@ import {
 } from './account';
 import { ME_QUERY_KEY } from './queryKeys';
 
-export type SessionState =
+type SessionState =
   | { status: 'restoring' }
   | { status: 'signedOut'; isExpired: boolean }
   | { status: 'signedIn'; account: Account };
@@ -36,9 +36,10 @@ export function createSession(environment: AppEnvironment): Session {
     isExpired: boolean,
   ): Promise<void> {
     store.setState({ status: 'signedOut', isExpired }, true);
-    await Promise.all([tokenStore.clear(), account.close()]).catch(
-      (error: unknown) => crashReporter.recordError(error),
-    );
+    await Promise.all([
+      tokenStore.clear(),
+      isExpired ? account.close() : account.destroy(),
+    ]).catch((error: unknown) => crashReporter.recordError(error));
   }
 
   async function openSessionAccount(
@@ -86,7 +87,6 @@ export function createSession(environment: AppEnvironment): Session {
         // If the server is unreachable, its copy of the session expires unused.
         await Promise.allSettled([
           account.api.call('signOut', {}),
-          account.queue.destroy(),
           closeSession(account, false),
         ]);
       }

@@ -14,7 +14,7 @@ export const settings = defineTranslations({
     signOut: 'Sign out',
     unsentTitle: 'Not everything is sent',
     unsentMessage:
-      "Some of your swipes, laughs or reports haven't reached Kikir yet. If you sign out now, they will be lost.",
+      "Some of your swipes, laughs, messages or reports haven't reached Kikir yet. If you sign out now, they will be lost.",
     signOutAnyway: 'Sign out anyway',
     deleteAccount: 'Delete my account',
     deleteTitle: 'Delete your account?',
@@ -36,7 +36,7 @@ export const settings = defineTranslations({
     signOut: 'Çıkış yap',
     unsentTitle: 'Gönderilmeyenler var',
     unsentMessage:
-      "Bazı kaydırmaların, gülüşlerin ya da şikâyetlerin henüz Kikir'e ulaşmadı. Şimdi çıkış yaparsan kaybolacaklar.",
+      "Bazı kaydırmaların, gülüşlerin, mesajların ya da şikâyetlerin henüz Kikir'e ulaşmadı. Şimdi çıkış yaparsan kaybolacaklar.",
     signOutAnyway: 'Yine de çıkış yap',
     deleteAccount: 'Hesabımı sil',
     deleteTitle: 'Hesabın silinsin mi?',

@@ -35,6 +35,10 @@ function getOutbox(queryClient: QueryClient): UnsentMessage[] {
   return queryClient.getQueryData(OUTBOX_QUERY.queryKey) ?? [];
 }
 
+export function hasUnsentMessages(queryClient: QueryClient): boolean {
+  return getOutbox(queryClient).length > 0;
+}
+
 function setStatus(
   queryClient: QueryClient,
   messageId: string,
