@@ -1,3 +1,4 @@
+import type { Language } from '@kikir/common';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,18 +23,22 @@ export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
   const { t, i18n } = useTranslation();
-  const { session } = useAppServices();
+  const { auth, session } = useAppServices();
   const isExpired = useStore(
     session.store,
     state => state.status === 'signedOut' && state.isExpired,
   );
+
+  function changeLanguage(language: Language): void {
+    auth.selectLanguage(language);
+    void i18n.changeLanguage(language);
+  }
+
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content} bounces={false}>
         <View style={styles.language}>
-          <LanguageToggle
-            onChange={language => void i18n.changeLanguage(language)}
-          />
+          <LanguageToggle onChange={changeLanguage} />
         </View>
         <Illustration />
         <View>

@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 import type { Unsubscribe } from '../device/types';
 import { createI18n } from '../i18n';
 import type { AppEnvironment } from './account';
-import { createApiClient } from './apiClient';
 import { type Auth, createAuth } from './auth';
 import { createSession, type Session } from './session';
 import { createToasts, type Toasts } from './toasts';
@@ -20,7 +19,6 @@ export interface AppServices extends AppEnvironment {
 const LANGUAGE_KEY = 'language';
 
 export function createAppServices(environment: AppEnvironment): AppServices {
-  const { serverUrl, transport } = environment;
   const session = createSession(environment);
   const toasts = createToasts();
   // A toast's text and actions belong to the account that caused it.
@@ -28,9 +26,7 @@ export function createAppServices(environment: AppEnvironment): AppServices {
   return {
     ...environment,
     i18n: createI18n(),
-    auth: createAuth(
-      createApiClient({ serverUrl, httpAdapter: transport.httpAdapter }),
-    ),
+    auth: createAuth(environment),
     session,
     toasts,
   };
