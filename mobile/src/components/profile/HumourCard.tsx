@@ -8,6 +8,12 @@ import { AppText, ProgressBar, QueryFallback, Surface } from '../ui';
 
 /** Fits the longest category name at the default text size. */
 const CATEGORY_COLUMN_WIDTH = 92;
+/** With fewer swipes, a category's laugh rate is mostly chance. */
+const MIN_SWIPE_COUNT = 5;
+
+function hasEnoughSwipes({ swipeCount }: CategoryHumour): boolean {
+  return swipeCount >= MIN_SWIPE_COUNT;
+}
 
 function LaughRateRow({
   category,
@@ -48,19 +54,37 @@ function LaughRateRow({
 export function HumourCard(): ReactElement {
   const { t } = useTranslation();
   const query = useHumour();
-  const categories = query.data?.categories;
+  const categories = query.data?.categories ?? [];
+  const ratedCategories = categories.filter(hasEnoughSwipes);
+  const unratedNames = categories
+    .filter(humour => !hasEnoughSwipes(humour))
+    .map(({ category }) => t(`categories.${category}`));
   return (
     <Surface style={styles.card}>
       <AppText role="heading" variant="name">
         {t('profile.humour')}
       </AppText>
-      {!categories && <QueryFallback query={query} />}
-      {categories?.length === 0 && (
-        <AppText color="quietInk">{t('profile.noHumour')}</AppText>
+      {query.data ? (
+        <AppText variant="secondary" color="quietInk">
+          {t(
+            ratedCategories.length > 0
+              ? 'profile.humourHint'
+              : 'profile.noHumour',
+          )}
+        </AppText>
+      ) : (
+        <QueryFallback query={query} />
       )}
-      {categories?.map(humour => (
+      {ratedCategories.map(humour => (
         <LaughRateRow key={humour.category} {...humour} />
       ))}
+      {ratedCategories.length > 0 && unratedNames.length > 0 && (
+        <AppText variant="secondary" color="quietInk">
+          {t('profile.tooFewSwipes', {
+            categoryNames: unratedNames.join(', '),
+          })}
+        </AppText>
+      )}
     </Surface>
   );
 }
