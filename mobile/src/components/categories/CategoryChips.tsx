@@ -70,6 +70,7 @@ export function CategoryChips({
 const useStyles = createThemedStyles(colors => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   chip: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.smallGap,

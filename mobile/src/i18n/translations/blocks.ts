@@ -25,7 +25,7 @@ export const blocks = defineTranslations({
     muted: 'Sessize alınanlar',
     unmute: 'Sesini aç',
     noMutes:
-      'Sessize aldığın bir şey yok. Bir üreticiyi ya da topluluğu karttaki Şikâyet et düğmesinden sessize alabilirsin.',
-    muteKinds: { creator: 'Üretici', community: 'Topluluk' },
+      'Sessize aldığın bir şey yok. Bir kişiyi ya da topluluğu karttaki Şikâyet et düğmesinden sessize alabilirsin.',
+    muteKinds: { creator: 'Kişi', community: 'Topluluk' },
   },
 });

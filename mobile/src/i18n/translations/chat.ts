@@ -96,7 +96,7 @@ export const chat = defineTranslations({
     preview: {
       laugh: "😂 Caps'ine güldü",
       meme: 'Sana bir caps gönderdi',
-      pick: 'Senin için bir tane seçti',
+      pick: 'Sana bir caps seçti',
       ownMeme: 'Bir caps gönderdin',
       ownText: 'Sen: {{text}}',
     },

@@ -56,8 +56,7 @@ export const errors = defineTranslations<Record<RequestErrorCode, string>>({
     deleting: 'Bu hesap siliniyor, bu yüzden giriş yapamazsın.',
     forbidden: 'Bunu yapmaya yetkin yok.',
     handle_required: 'Önce kullanıcı adını seç.',
-    not_friends:
-      'Yalnızca karşılıklı takipleştiğin arkadaşlarına mesaj gönderebilirsin.',
+    not_friends: 'Yalnızca takipleştiğin arkadaşlarına mesaj gönderebilirsin.',
     cannot_laugh: "Yalnızca sana gönderilen caps'lere gülebilirsin.",
     not_found: 'Bu içerik artık yok.',
     meme_unavailable: 'Bu caps artık yayında değil.',

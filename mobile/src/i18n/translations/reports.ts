@@ -17,12 +17,12 @@ export const reports = defineTranslations({
   tr: {
     report: 'Şikâyet et',
     reported: 'Şikâyet edildi',
-    addReason: 'Neden ekle',
+    addReason: 'Sebep belirt',
     reasonQuestion: 'Sorun ne?',
     reasons: {
       duplicate: 'Tekrar paylaşım',
       spam: 'İstenmeyen içerik',
-      hate: 'Nefret',
+      hate: 'Nefret söylemi',
       sexual: 'Cinsel içerik',
       other: 'Başka bir neden',
     },

@@ -34,7 +34,9 @@ function MessageRowView({
   const { ownEmoji, laughAtMessage, toggleReaction } =
     useMessageResponses(message);
   const isOwn = message.senderId === useAccount().userId;
-  const hasResponseBar = !isOwn && message.meme !== null && canRespond(thread);
+  const isReceivedMeme = !isOwn && message.meme !== null;
+  const hasReactionBar = isReceivedMeme && canRespond(thread);
+  const hasLaughButton = hasReactionBar || (isReceivedMeme && hasLaugh);
 
   return (
     <MessageLayout thread={thread} message={message} isOwn={isOwn}>
@@ -46,23 +48,25 @@ function MessageRowView({
       <ReactionChips
         thread={thread}
         message={message}
-        isOwnReactionHidden={hasResponseBar}
+        isOwnReactionHidden={hasReactionBar}
       />
       {isOwn && message.kind === 'meme' && (
         <LaughBadge key={message.id} message={message} />
       )}
-      {hasResponseBar && (
+      {hasLaughButton && (
         <View style={styles.responseBar}>
           <LaughButton
             key={message.id}
             hasLaugh={hasLaugh}
             onPress={laughAtMessage}
           />
-          <ReactionBar
-            selectedEmoji={ownEmoji}
-            onSelect={toggleReaction}
-            onPickEmoji={() => onPickEmoji(message)}
-          />
+          {hasReactionBar && (
+            <ReactionBar
+              selectedEmoji={ownEmoji}
+              onSelect={toggleReaction}
+              onPickEmoji={() => onPickEmoji(message)}
+            />
+          )}
         </View>
       )}
     </MessageLayout>
