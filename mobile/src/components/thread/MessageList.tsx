@@ -25,6 +25,8 @@ interface MessageListProps extends MessageRowActions {
 }
 
 const SCROLL_ANCHORING = { startRenderingFromBottom: true };
+/** FlashList opens at the top of the last row, which can be taller than the list. The scroll view clamps this offset to the end. */
+const INITIAL_SCROLL_PARAMS = { viewOffset: 100_000 };
 
 function getItemType(item: TimelineItem): string {
   return item.type === 'message' ? item.message.kind : item.type;
@@ -86,6 +88,7 @@ export function MessageList({
         renderItem={renderItem}
         ListHeaderComponent={<OlderMessagesStatus query={query} />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
         onStartReached={() => void loadNextPage(query)}
         onStartReachedThreshold={1}
         keyboardDismissMode="on-drag"

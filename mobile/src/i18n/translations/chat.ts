@@ -96,7 +96,7 @@ export const chat = defineTranslations({
     preview: {
       laugh: "😂 Caps'ine güldü",
       meme: 'Sana bir caps gönderdi',
-      pick: 'Sana bir caps seçti',
+      pick: 'Senin için bir tane seçti',
       ownMeme: 'Bir caps gönderdin',
       ownText: 'Sen: {{text}}',
     },
