@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import FastImage, { type FastImageProps } from 'react-native-fast-image';
 import type { ImageCache, ImageViewProps } from '../types';
 
@@ -12,7 +13,8 @@ function ImageView({ uri, style, ...props }: ImageViewProps): ReactElement {
       style={style as FastImageProps['style']}
       // Without it, a recycled list row shows its previous image until this one loads.
       recyclingKey={uri}
-      accessible={hasLabel}
+      // TalkBack reads a label into the enclosing button only if the image is not focusable itself.
+      accessible={hasLabel && Platform.OS === 'ios'}
       accessibilityRole={hasLabel ? 'image' : undefined}
       accessibilityIgnoresInvertColors
     />
