@@ -110,9 +110,10 @@ describe.each([
     },
   );
 
-  test("changes none of the owner's records, except by following", async () => {
+  test("changes none of the owner's records", async () => {
+    // These two rightly add the caller to the owner's lists, or remove them.
     const names = listRoutes('session', 'member', 'staff').filter(
-      name => name !== 'followUser',
+      name => name !== 'followUser' && name !== 'deleteMe',
     );
     const callers = await Promise.all(names.map(() => createCaller()));
     const viewsBefore = await readAccountViews(owner);
