@@ -44,15 +44,6 @@ CREATE TABLE category_weights (
   PRIMARY KEY (user_id, category)
 );
 
-CREATE TABLE soulmates (
-  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  soulmate_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  score double precision NOT NULL CHECK (score BETWEEN 0 AND 1),
-  CHECK (user_id <> soulmate_id)
-);
-
-CREATE INDEX ON soulmates (soulmate_id);
-
 CREATE TABLE sign_in_codes (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
   email text NOT NULL,

@@ -6,6 +6,7 @@ CREATE TABLE memes (
   image_format text NOT NULL CHECK (image_format IN ('webp', 'gif')),
   -- Grants access to the image while the meme is not live.
   image_key uuid NOT NULL DEFAULT gen_random_uuid(),
+  is_image_erased boolean NOT NULL DEFAULT false,
   width integer NOT NULL CHECK (width > 0),
   height integer NOT NULL CHECK (height > 0),
   caption text NOT NULL,

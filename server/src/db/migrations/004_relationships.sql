@@ -25,9 +25,15 @@ CREATE TABLE friendships (
 
 CREATE INDEX ON friendships (user_id, sequence);
 
-ALTER TABLE soulmates
-  ADD computed_at timestamptz NOT NULL DEFAULT now(),
-  ADD FOREIGN KEY (user_id, soulmate_id) REFERENCES friendships ON DELETE CASCADE;
+CREATE TABLE soulmates (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  soulmate_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  score double precision NOT NULL CHECK (score BETWEEN 0 AND 1),
+  computed_at timestamptz NOT NULL DEFAULT now(),
+  FOREIGN KEY (user_id, soulmate_id) REFERENCES friendships ON DELETE CASCADE
+);
+
+CREATE INDEX ON soulmates (soulmate_id);
 
 CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -1,5 +1,3 @@
-ALTER TABLE memes ADD COLUMN is_image_erased boolean NOT NULL DEFAULT false;
-
 -- A fingerprint outlives its image file, so that a repost of an erased meme is recognised.
 CREATE TABLE fingerprints (
   meme_id uuid PRIMARY KEY REFERENCES memes ON DELETE CASCADE,
