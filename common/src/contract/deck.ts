@@ -13,7 +13,7 @@ import { memeSchema } from './memes';
 import { noContentSchema, noInputSchema, type RouteTable } from './route';
 
 /** Why a card was dealt. The app translates each code into a short sentence. */
-export const CARD_REASONS = [
+const CARD_REASONS = [
   'exploration', // A category with a low weight
   'trial', // A meme that few people have swiped
   'similar', // Its style matches the user's taste
@@ -23,12 +23,12 @@ export const CARD_REASONS = [
   'category', // No signal but the drawn category
 ] as const;
 
-export const cardSchema = memeSchema.extend({
+const cardSchema = memeSchema.extend({
   isExploration: z.boolean(),
   reason: z.enum(CARD_REASONS),
 });
 
-export const swipeSchema = z.object({
+const swipeSchema = z.object({
   id: idSchema,
   memeId: idSchema,
   verdict: z.enum(VERDICTS),

@@ -18,7 +18,7 @@ const followStateSchema = z.enum(['requested', 'accepted']);
 
 export const userIdInputSchema = z.object({ userId: idSchema });
 
-export const publicProfileSchema = userSummarySchema.extend({
+const publicProfileSchema = userSummarySchema.extend({
   level: levelSchema,
   isPrivate: z.boolean(),
   /** The caller's follow of this user. */

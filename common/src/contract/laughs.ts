@@ -7,7 +7,7 @@ import { createPageSchema, pageInputSchema } from './page';
 import { noContentSchema, noInputSchema, type RouteTable } from './route';
 
 /** A laugh at a meme that the caller sent, with what its toast displays. */
-export const receivedLaughSchema = z.strictObject({
+const receivedLaughSchema = z.strictObject({
   messageId: idSchema,
   threadId: idSchema,
   laughedAt: timestampSchema,

@@ -10,7 +10,7 @@ import { REPORT_REASONS, reportTargetSchema } from './safety';
 const memeIdInputSchema = z.object({ memeId: idSchema });
 
 /** The open reports against one target. */
-export const reportedItemSchema = z.strictObject({
+const reportedItemSchema = z.strictObject({
   ...reportTargetSchema.shape,
   reportCount: countSchema,
   reasons: z.array(z.enum(REPORT_REASONS)),
@@ -23,12 +23,12 @@ export const reportedItemSchema = z.strictObject({
   createdAt: timestampSchema,
 });
 
-export const pendingUploadSchema = memeSchema.extend({
+const pendingUploadSchema = memeSchema.extend({
   /** The stored meme that this upload repeats. */
   duplicateOf: memeSchema.nullable(),
 });
 
-export const staffActionSchema = z.strictObject({
+const staffActionSchema = z.strictObject({
   id: idSchema,
   kind: z.enum([
     'approve',

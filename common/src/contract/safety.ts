@@ -14,7 +14,7 @@ export const reportTargetSchema = z.object({
 
 const muteKindSchema = z.enum(['creator', 'community']);
 
-export const muteSchema = z.strictObject({
+const muteSchema = z.strictObject({
   id: idSchema,
   kind: muteKindSchema,
   /** A meme's `creatorKey` or `communityKey`. */

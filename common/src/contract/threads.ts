@@ -4,7 +4,7 @@ import { countSchema, idSchema, timestampSchema } from './fields';
 import { createPageSchema, pageInputSchema } from './page';
 import { noContentSchema, type RouteTable } from './route';
 
-export const threadSchema = z.strictObject({
+const threadSchema = z.strictObject({
   id: idSchema,
   /** Both members, or only the caller when the other account is deleted. */
   memberIds: z.array(idSchema),

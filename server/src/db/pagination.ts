@@ -7,6 +7,8 @@ export interface CursorRow {
 
 export const DEFAULT_PAGE_SIZE = 30;
 
+/** The lower bound of the first batch of a scan in id order. */
+export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 const MAX_BIGINT = '9223372036854775807';
 
 /**

@@ -1,5 +1,5 @@
 import { ingestSources } from '../services/ingest/ingestSources';
-import { formatReport } from '../services/ingest/report';
+import { formatRunSummary } from '../services/ingest/runSummary';
 import type { Job } from './job';
 
 export const ingestJob: Job = {
@@ -7,10 +7,10 @@ export const ingestJob: Job = {
   schedule: '7 * * * *',
   runsAtStartup: true,
   async run(context, reportProgress) {
-    const reports = await ingestSources(context, reportProgress);
-    const outcomes = reports.flatMap(report => report.outcomes);
-    for (const report of [...reports, { name: 'Total', outcomes }]) {
-      reportProgress(formatReport(report));
+    const summaries = await ingestSources(context, reportProgress);
+    const outcomes = summaries.flatMap(summary => summary.outcomes);
+    for (const summary of [...summaries, { name: 'Total', outcomes }]) {
+      reportProgress(formatRunSummary(summary));
     }
   },
 };

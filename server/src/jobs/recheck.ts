@@ -1,5 +1,5 @@
 import { recheckPosts } from '../services/ingest/recheckPosts';
-import { formatReport } from '../services/ingest/report';
+import { formatRunSummary } from '../services/ingest/runSummary';
 import {
   eraseExpiredImages,
   retireUnusedMemes,
@@ -10,8 +10,8 @@ export const recheckJob: Job = {
   name: 'recheck',
   schedule: '23 */6 * * *',
   async run(context, reportProgress) {
-    for (const report of await recheckPosts(context)) {
-      reportProgress(formatReport(report));
+    for (const summary of await recheckPosts(context)) {
+      reportProgress(formatRunSummary(summary));
     }
     const retiredCount = await retireUnusedMemes(context.database);
     const erasedCount = await eraseExpiredImages(context);

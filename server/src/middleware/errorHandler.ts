@@ -11,7 +11,7 @@ const clientErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

@@ -3,6 +3,7 @@ import { setCategories } from '../services/account/categories';
 import { setHandle } from '../services/account/handle';
 import { updatePreferences } from '../services/account/preferences';
 import { getAccount } from '../services/account/users';
+import { requestDeletion } from '../services/deletion/deletionRequests';
 import type { ApiRouter } from './router';
 
 export function registerAccountRoutes(
@@ -23,5 +24,9 @@ export function registerAccountRoutes(
 
   router.handle('setCategories', ({ session, input }) =>
     setCategories(database, session.userId, input.categories),
+  );
+
+  router.handle('deleteMe', ({ session }) =>
+    requestDeletion(context, session.userId),
   );
 }

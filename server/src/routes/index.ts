@@ -3,7 +3,6 @@ import type { ServerContext } from '../context';
 import { registerAccountRoutes } from './account';
 import { registerAuthRoutes } from './auth';
 import { registerDeckRoutes } from './deck';
-import { registerDeletionRoutes } from './deletion';
 import { registerFriendRoutes } from './friends';
 import { registerMediaRoutes } from './media';
 import { registerMemeRoutes } from './memes';
@@ -31,6 +30,5 @@ export function registerRoutes(app: Express, context: ServerContext): void {
   registerAuthRoutes(router, context);
   registerStatusRoutes(router, context);
   registerModerationRoutes(router, context);
-  registerDeletionRoutes(router, context);
   registerPageRoutes(app, context);
 }

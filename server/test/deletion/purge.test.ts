@@ -1,10 +1,11 @@
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { purgeJob } from '../../src/jobs/purge';
 import {
   getImagePath,
   writeImageFile,
 } from '../../src/services/media/imageFiles';
+import { listMediaFiles } from '../sources/support/uploads';
 import { createMeme, createUpload } from '../support/memes';
 import { getLaughsCaused, sendMeme, sendText } from '../support/messages';
 import { listAllItems } from '../support/paging';
@@ -14,6 +15,7 @@ import {
   sendReport,
   toTarget,
 } from '../support/reports';
+import { listTablesContaining } from '../support/rows';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { getMemeCounters, swipeMemes } from '../support/swipes';
 import { createFriends, createUser, makeFriends } from '../support/users';
@@ -24,18 +26,6 @@ const { mediaDirectory } = server.context.settings;
 
 function runPurgeJob() {
   return purgeJob.run(server.context, () => {});
-}
-
-async function listTablesContaining(text) {
-  const tables = await database.queryRows(
-    'SELECT relid::regclass::text AS name FROM pg_stat_user_tables',
-  );
-  const searches = tables.map(
-    ({ name }) =>
-      `SELECT '${name}' AS name FROM ${name} t WHERE strpos(t::text, $1) > 0`,
-  );
-  const matches = await database.queryRows(searches.join(' UNION '), [text]);
-  return matches.map(match => match.name);
 }
 
 /** Creates a moderator who has used every feature with a friend. */
@@ -91,7 +81,9 @@ describe('after the purge of an account', async () => {
   });
 
   test('only the finished deletion request holds its id', async () => {
-    expect(await listTablesContaining(user.id)).toEqual(['deletion_requests']);
+    expect(await listTablesContaining(database, user.id)).toEqual([
+      'deletion_requests',
+    ]);
     expect(
       await database.queryRow(
         'SELECT state FROM deletion_requests WHERE user_id = $1',
@@ -109,15 +101,11 @@ describe('after the purge of an account', async () => {
     ["message's id", text.id],
     ["upload's id", upload.id],
   ])('no table holds its %s', async (_name, value) => {
-    expect(await listTablesContaining(value)).toEqual([]);
+    expect(await listTablesContaining(database, value)).toEqual([]);
   });
 
   test('the media directory holds no file', async () => {
-    const entries = await readdir(mediaDirectory, {
-      recursive: true,
-      withFileTypes: true,
-    });
-    expect(entries.filter(entry => entry.isFile())).toEqual([]);
+    expect(await listMediaFiles(server)).toEqual([]);
   });
 
   test('its swipes no longer count', async () => {
@@ -167,7 +155,7 @@ test('more messages than one batch holds are removed', async () => {
   );
   await user.call('deleteMe');
   await runPurgeJob();
-  expect(await listTablesContaining('Bulk words')).toEqual([]);
+  expect(await listTablesContaining(database, 'Bulk words')).toEqual([]);
 });
 
 test("a purged user's report no longer hides a meme", async () => {
@@ -190,13 +178,13 @@ test('a failed account delays no other, and the next run finishes it', async () 
 
   await rm(imagePath, { recursive: true });
   await runPurgeJob();
-  expect(await listTablesContaining(failingUser.email)).toEqual([]);
+  expect(await listTablesContaining(database, failingUser.email)).toEqual([]);
 });
 
 test('a suspended account is not purged', async () => {
   const user = await createUser(server, { status: 'suspended' });
   await runPurgeJob();
-  expect(await listTablesContaining(user.email)).toEqual(['users']);
+  expect(await listTablesContaining(database, user.email)).toEqual(['users']);
 });
 
 test.each(['sessions', 'sign_in_codes'])(

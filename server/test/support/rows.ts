@@ -27,3 +27,15 @@ export function updateRow(
     [id, ...Object.values(columns)],
   );
 }
+
+export async function listTablesContaining(database: Queryable, text: string) {
+  const tables = await database.queryRows(
+    'SELECT relid::regclass::text AS name FROM pg_stat_user_tables',
+  );
+  const searches = tables.map(
+    ({ name }) =>
+      `SELECT '${name}' AS name FROM ${name} t WHERE strpos(t::text, $1) > 0`,
+  );
+  const matches = await database.queryRows(searches.join(' UNION '), [text]);
+  return matches.map(match => match.name);
+}

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { Language, User } from '@kikir/common';
+import type { User } from '@kikir/common';
 import type { Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
 import { hashSecret } from '../hash';
@@ -9,7 +9,6 @@ export interface Session {
   userId: string;
   handle: string | null;
   role: User['role'];
-  language: Language;
 }
 
 const MAX_IDLE_DAYS = 90;
@@ -38,7 +37,7 @@ export async function authenticateToken(
     throw new ApiError('unauthenticated', 'A bearer session token is required');
   }
   const row = await database.queryRow<Session & { needsRenewal: boolean }>(
-    `SELECT sessions.id, users.id AS "userId", handle, role, language,
+    `SELECT sessions.id, users.id AS "userId", handle, role,
             expires_at < now() + make_interval(days => $2 - 1) AS "needsRenewal"
      FROM sessions JOIN users ON users.id = sessions.user_id
      WHERE token_hash = $1 AND expires_at > now() AND status = 'active'`,

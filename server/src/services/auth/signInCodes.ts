@@ -12,7 +12,7 @@ interface CodeRequest {
   ipAddress: string | undefined;
 }
 
-interface CodeAttempt {
+export interface CodeAttempt {
   email: string;
   code: string;
   attemptId?: string;

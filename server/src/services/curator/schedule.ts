@@ -1,11 +1,11 @@
 import type { Queryable } from '../../db/database';
+import { MIN_UUID } from '../../db/pagination';
 import { enqueueJob } from '../jobQueue';
 
 const PICK_INTERVAL_DAYS = 3;
 const FIRST_DELIVERY_HOUR = 9;
 const LAST_DELIVERY_HOUR = 20;
 const BATCH_SIZE = 500;
-const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** A SQL condition: the `users` row is active and has had no pick within the interval. */
 export const IS_PICK_DUE_SQL = `

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
-import { redeemSignInCode } from '../auth/signInCodes';
+import { type CodeAttempt, redeemSignInCode } from '../auth/signInCodes';
 import { deactivateAccount } from '../moderation/deactivation';
 import { publishUnreadToPeers } from '../threads/unread';
 
@@ -26,7 +26,7 @@ export async function requestDeletion(
 /** Needs no session, so it also serves a suspended account. Resolves alike when the address has no account. */
 export async function requestDeletionByCode(
   context: ServerContext,
-  attempt: Parameters<typeof redeemSignInCode>[1],
+  attempt: CodeAttempt,
 ): Promise<void> {
   await redeemSignInCode(context, attempt);
   const user = await context.database.queryRow<{ id: string }>(

@@ -1,4 +1,5 @@
 import type { Queryable } from '../../db/database';
+import { MIN_UUID } from '../../db/pagination';
 
 interface Friendship {
   user_id: string;
@@ -15,12 +16,11 @@ const MIN_COMMON_MEME_COUNT = 10;
 const USER_BATCH_SIZE = 200;
 /** Comparing a pair reads both users' swipes, so this bounds a statement however many friends one user has. */
 const FRIENDSHIP_BATCH_SIZE = 25;
-const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** Returns the next batch of users who have friends, in id order. */
 async function listUserIdsAfter(
   database: Queryable,
-  previousId: string = NIL_UUID,
+  previousId: string = MIN_UUID,
 ): Promise<string[]> {
   const rows = await database.queryRows<{ user_id: string }>(
     `SELECT DISTINCT user_id FROM friendships WHERE user_id > $1

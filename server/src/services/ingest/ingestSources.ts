@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type { ServerContext } from '../../context';
 import { createSources } from './createSources';
 import { createPostImporter } from './postImporter';
-import { formatReport, type Report } from './report';
+import { formatRunSummary, type RunSummary } from './runSummary';
 import { RequestError } from './requestError';
 import type { Source } from './source';
 import { readSourcesFile } from './sourcesFile';
@@ -12,17 +12,17 @@ import { waitForAll } from './waitForAll';
 const MAX_PAGE_COUNT = 5;
 const CONCURRENT_LISTING_COUNT = 4;
 
-/** Imports the new posts of every enabled source, and returns one report for each source. */
+/** Imports the new posts of every enabled source, and returns one summary for each source. */
 export async function ingestSources(
   context: ServerContext,
   reportProgress: (message: string) => void,
-): Promise<Report[]> {
+): Promise<RunSummary[]> {
   const entries = await readSourcesFile(context.settings.sourcesFile);
   const importer = createPostImporter(context);
   const limitListings = pLimit(CONCURRENT_LISTING_COUNT);
 
-  async function ingestSource(source: Source): Promise<Report> {
-    const report: Report = { name: source.name, outcomes: [] };
+  async function ingestSource(source: Source): Promise<RunSummary> {
+    const summary: RunSummary = { name: source.name, outcomes: [] };
     let cursor: string | undefined;
     try {
       for (let pageNumber = 1; pageNumber <= MAX_PAGE_COUNT; pageNumber++) {
@@ -31,10 +31,10 @@ export async function ingestSources(
           page.posts,
           source.category,
         );
-        report.outcomes.push(...outcomes);
+        summary.outcomes.push(...outcomes);
         if (outcomes.includes('added')) {
           reportProgress(
-            formatReport({
+            formatRunSummary({
               name: `${source.name}, page ${pageNumber}`,
               outcomes,
             }),
@@ -49,9 +49,9 @@ export async function ingestSources(
       if (!(error instanceof RequestError)) {
         throw error;
       }
-      report.failure = error.message;
+      summary.failure = error.message;
     }
-    return report;
+    return summary;
   }
 
   reportProgress(`Sources to read: ${entries.length}`);

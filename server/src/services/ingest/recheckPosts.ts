@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context';
 import type { Queryable } from '../../db/database';
 import { createBlueskyClient } from './bluesky/blueskyClient';
 import { createLemmyClient } from './lemmy/lemmyClient';
-import type { Report } from './report';
+import type { RunSummary } from './runSummary';
 import { RequestError } from './requestError';
 import type { PostChecker, PostState } from './source';
 import { waitForAll } from './waitForAll';
@@ -63,7 +63,7 @@ async function recheckBatch(
 async function recheckServer(
   { database, httpClient }: ServerContext,
   { source_type, api_url }: ServerRow,
-): Promise<Report> {
+): Promise<RunSummary> {
   const createChecker =
     source_type === 'lemmy' ? createLemmyClient : createBlueskyClient;
   const checker = createChecker(httpClient, api_url);
@@ -73,23 +73,25 @@ async function recheckServer(
      ORDER BY checked_at LIMIT $3`,
     [source_type, api_url, MAX_BATCHES_PER_SERVER * checker.batchSize],
   );
-  const report: Report = { name: api_url, outcomes: [] };
+  const summary: RunSummary = { name: api_url, outcomes: [] };
   try {
     for (let start = 0; start < posts.length; start += checker.batchSize) {
       const batch = posts.slice(start, start + checker.batchSize);
-      report.outcomes.push(...(await recheckBatch(database, checker, batch)));
+      summary.outcomes.push(...(await recheckBatch(database, checker, batch)));
     }
   } catch (error) {
     if (!(error instanceof RequestError)) {
       throw error;
     }
-    report.failure = error.message;
+    summary.failure = error.message;
   }
-  return report;
+  return summary;
 }
 
 /** Asks each server whether its credited posts may still be shown. An outage changes nothing. */
-export async function recheckPosts(context: ServerContext): Promise<Report[]> {
+export async function recheckPosts(
+  context: ServerContext,
+): Promise<RunSummary[]> {
   const servers = await context.database.queryRows<ServerRow>(
     `SELECT DISTINCT source_type, api_url FROM ${CREDITED_POSTS}`,
   );

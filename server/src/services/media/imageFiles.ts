@@ -7,7 +7,7 @@ import type { MemeRow } from '../memes/memeRow';
 /** The columns of a meme that name its image file. */
 export type ImageFile = Pick<MemeRow, 'id' | 'image_format'>;
 
-export function createStorageError(cause: unknown): ApiError {
+function createStorageError(cause: unknown): ApiError {
   return new ApiError('storage_unavailable', 'Image storage is unavailable', {
     cause,
   });

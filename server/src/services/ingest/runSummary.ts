@@ -1,5 +1,5 @@
 /** What a job did with the posts of one source or server. */
-export interface Report {
+export interface RunSummary {
   name: string;
   /** One for each post. */
   outcomes: string[];
@@ -7,8 +7,12 @@ export interface Report {
   failure?: string;
 }
 
-/** Formats a report as "name: 12 added, 3 adult, 1 repost". */
-export function formatReport({ name, outcomes, failure }: Report): string {
+/** Formats a summary as "name: 12 added, 3 adult, 1 repost". */
+export function formatRunSummary({
+  name,
+  outcomes,
+  failure,
+}: RunSummary): string {
   const counts = new Map<string, number>();
   for (const outcome of outcomes.toSorted()) {
     counts.set(outcome, (counts.get(outcome) ?? 0) + 1);
