@@ -11,7 +11,7 @@ import { createAppServices, startAppServices } from './services/appServices';
 import { NETWORK_TRANSPORT, type Transport } from './services/transport';
 
 /** Read once, when the app mounts. */
-export interface AppProps {
+interface AppProps {
   device: Device;
   serverUrl: string;
   transport?: Transport;

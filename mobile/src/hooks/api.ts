@@ -18,8 +18,7 @@ import {
 import { useAccount } from './services';
 import { useShowError } from './toasts';
 
-export type PageItem<Name extends PagedRouteName> =
-  RouteOutput<Name>['items'][number];
+type PageItem<Name extends PagedRouteName> = RouteOutput<Name>['items'][number];
 
 /** `data` holds the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;

@@ -1,7 +1,7 @@
 import type { Thread } from '@kikir/common';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
-import { MAILBOX_QUERY_KEY } from '../services/chat/mailboxCache';
+import { getUnreadTotal } from '../services/chat/mailboxCache';
 import { type PagedQuery, usePagedQuery } from './api';
 import { useAccount } from './services';
 
@@ -21,10 +21,8 @@ export function useUnreadTotal(): number {
     (listener: () => void) => queryClient.getQueryCache().subscribe(listener),
     [queryClient],
   );
-  return useSyncExternalStore(
-    subscribeToCache,
-    () =>
-      queryClient.getQueryData(MAILBOX_QUERY_KEY)?.pages[0]?.unreadTotal ?? 0,
+  return useSyncExternalStore(subscribeToCache, () =>
+    getUnreadTotal(queryClient),
   );
 }
 

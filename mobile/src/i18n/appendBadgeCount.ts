@@ -7,6 +7,6 @@ export function appendBadgeCount(
   badgeCount: number,
 ): string {
   return badgeCount > 0
-    ? t('chat.labelWithBadge', { label, badgeCount })
+    ? t('general.labelWithBadge', { label, badgeCount })
     : label;
 }

@@ -51,6 +51,10 @@ export function formatDay(
   });
 }
 
+export function formatDayAndTime(i18n: I18n, date: Date): string {
+  return `${formatDay(i18n, date, new Date(), 'long')} · ${formatTime(i18n, date)}`;
+}
+
 /** Returns "now", minutes within the last hour, a time of today, or a day. */
 export function formatAge(i18n: I18n, date: Date, now: Date): string {
   const minuteCount = Math.floor(

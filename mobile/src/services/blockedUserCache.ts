@@ -1,6 +1,10 @@
 import type { Page, RouteOutput } from '@kikir/common';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { cacheUnreadTotal, MAILBOX_QUERY_KEY } from './chat/mailboxCache';
+import {
+  cacheUnreadTotal,
+  getUnreadTotal,
+  MAILBOX_QUERY_KEY,
+} from './chat/mailboxCache';
 import { getItems, mapPageItems } from './chat/pages';
 import {
   getPagedQueryKey,
@@ -32,8 +36,7 @@ function removeThread(queryClient: QueryClient, peerId: string): void {
   }
   const { id: threadId, unread } = thread;
   const [unreadCount = 0] = Object.values(unread);
-  const unreadTotal = mailbox?.pages[0]?.unreadTotal ?? 0;
-  cacheUnreadTotal(queryClient, unreadTotal - unreadCount);
+  cacheUnreadTotal(queryClient, getUnreadTotal(queryClient) - unreadCount);
   removeListItems(queryClient, 'listThreads', ({ id }) => id === threadId);
   queryClient.removeQueries({
     queryKey: getQueryKey('getThread', { threadId }),

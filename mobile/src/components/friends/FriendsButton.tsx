@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFollowRequestCount } from '../../hooks/friends';
-import { Badge, IconButton } from '../ui';
+import { IconButton } from '../ui';
 
 interface FriendsButtonProps {
   icon: LucideIcon;
@@ -16,21 +15,15 @@ export function FriendsButton({ icon }: FriendsButtonProps): ReactElement {
   const navigation = useNavigation();
   const requestCount = useFollowRequestCount();
   return (
-    <View>
-      <IconButton
-        icon={icon}
-        label={
-          requestCount === 0
-            ? t('friends.title')
-            : t('friends.titleWithRequests', { count: requestCount })
-        }
-        onPress={() => navigation.navigate('Friends')}
-      />
-      <Badge count={requestCount} style={styles.badge} />
-    </View>
+    <IconButton
+      icon={icon}
+      label={
+        requestCount === 0
+          ? t('friends.title')
+          : t('friends.titleWithRequests', { count: requestCount })
+      }
+      badgeCount={requestCount}
+      onPress={() => navigation.navigate('Friends')}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { position: 'absolute', top: -4, right: -4 },
-});

@@ -13,7 +13,7 @@ interface LevelUpCardProps {
   level: Level;
 }
 
-/** Floats over the current screen and takes no touches, so a swipe carries on under it. */
+/** Overlays the current screen and ignores touches, so it never interrupts a swipe. */
 export function LevelUpCard({ level }: LevelUpCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

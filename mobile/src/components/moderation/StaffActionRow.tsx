@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStaffCommand } from '../../hooks/moderation';
-import { formatDay, formatTime } from '../../i18n/formatDates';
+import { formatDayAndTime } from '../../i18n/formatDates';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { MemeImage } from '../meme/MemeImage';
 import { AppText, Avatar, Button, Surface } from '../ui';
@@ -20,7 +20,6 @@ export function StaffActionRow({ action }: StaffActionRowProps): ReactElement {
   const unhideMeme = useStaffCommand('unhideMeme');
   const unsuspendUser = useStaffCommand('unsuspendUser');
   const { kind, meme, user, staffHandle, canUndo, createdAt } = action;
-  const date = new Date(createdAt);
   const title = t(`moderation.actions.${kind}`);
 
   function undoAction(): void {
@@ -45,8 +44,7 @@ export function StaffActionRow({ action }: StaffActionRowProps): ReactElement {
               : t('moderation.actor', { staffHandle })}
           </AppText>
           <AppText variant="secondary" color="quietInk">
-            {formatDay(i18n, date, new Date(), 'long')} ·{' '}
-            {formatTime(i18n, date)}
+            {formatDayAndTime(i18n, new Date(createdAt))}
           </AppText>
         </View>
       </View>

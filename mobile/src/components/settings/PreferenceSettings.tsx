@@ -43,7 +43,7 @@ export function PreferenceSettings(): ReactElement {
           thumbColor={colors.onBrand}
         />
       </MenuRow>
-      <MenuRow icon={Languages} label={t('signIn.language')}>
+      <MenuRow icon={Languages} label={t('general.language')}>
         <LanguageToggle onChange={language => updateMe.mutate({ language })} />
       </MenuRow>
       <NavigationRow

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useUnreadCount } from '../../hooks/mailbox';
 import { appendBadgeCount } from '../../i18n/appendBadgeCount';
 import { SPACING } from '../../theme';
-import { Badge, IconButton } from '../ui';
+import { IconButton } from '../ui';
 
 interface JumpToLatestButtonProps {
   thread: Thread;
@@ -24,9 +24,9 @@ export function JumpToLatestButton({
       <IconButton
         icon={ChevronDown}
         label={appendBadgeCount(t, t('chat.thread.jumpToLatest'), unreadCount)}
+        badgeCount={unreadCount}
         onPress={onPress}
       />
-      <Badge count={unreadCount} style={styles.badge} />
     </View>
   );
 }
@@ -37,5 +37,4 @@ const styles = StyleSheet.create({
     bottom: SPACING.gap,
     right: SPACING.narrowGutter,
   },
-  badge: { position: 'absolute', top: -4, right: -4 },
 });

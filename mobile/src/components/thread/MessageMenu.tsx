@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useReport } from '../../hooks/reports';
 import { useAccount } from '../../hooks/services';
 import { useMessageResponses } from '../../hooks/thread';
-import { formatDay, formatTime } from '../../i18n/formatDates';
+import { formatDayAndTime } from '../../i18n/formatDates';
 import { canRespond } from '../../services/chat/permissions';
 import { type CloseSheet, MenuRow, Sheet } from '../ui';
 import { EmojiPicker } from './reactions/EmojiPicker';
@@ -32,8 +32,7 @@ export function MessageMenu({
   const sendReport = useReport();
   const { ownEmoji, toggleReaction } = useMessageResponses(message);
   const [isPickingEmoji, setIsPickingEmoji] = useState(false);
-  const sentAt = new Date(message.createdAt);
-  const day = formatDay(i18n, sentAt, new Date(), 'long');
+  const title = formatDayAndTime(i18n, new Date(message.createdAt));
 
   function reportMessage(): void {
     sendReport({ targetType: 'message', targetId: message.id });
@@ -76,7 +75,7 @@ export function MessageMenu({
   }
 
   return (
-    <Sheet title={`${day} · ${formatTime(i18n, sentAt)}`} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {renderContent}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type ColorName, ICON_SIZE, MIN_TARGET_SIZE, RADII } from '../../theme';
+import { Badge } from './Badge';
 import { type ButtonVariant, useButtonAppearance } from './buttonVariants';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -15,6 +16,8 @@ interface IconButtonProps {
   size?: 'small' | 'medium' | 'large';
   /** Overrides the variant's icon colour. */
   color?: ColorName;
+  /** `label` must state it too. */
+  badgeCount?: number;
   disabled?: boolean;
 }
 
@@ -27,6 +30,7 @@ export function IconButton({
   variant = 'secondary',
   size = 'small',
   color,
+  badgeCount,
   disabled,
 }: IconButtonProps): ReactElement {
   const { surfaceStyle, foreground } = useButtonAppearance(variant);
@@ -42,6 +46,9 @@ export function IconButton({
         color={color ?? foreground}
         size={size === 'large' ? LARGE_ICON_SIZE : ICON_SIZE}
       />
+      {badgeCount !== undefined && (
+        <Badge count={badgeCount} style={styles.badge} />
+      )}
     </Touchable>
   );
 }
@@ -55,4 +62,5 @@ const styles = StyleSheet.create({
   small: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
   medium: { width: 50, height: 50 },
   large: { width: 66, height: 66 },
+  badge: { position: 'absolute', top: -4, right: -4 },
 });

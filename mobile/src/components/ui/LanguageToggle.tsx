@@ -21,7 +21,7 @@ export function LanguageToggle({
   const language = useLanguage();
   return (
     <SegmentedControl
-      label={t('signIn.language')}
+      label={t('general.language')}
       segments={SEGMENTS}
       value={language}
       onChange={onChange}

@@ -15,7 +15,7 @@ interface QueryFallbackProps {
   };
 }
 
-/** Stands in for data that is not there: loading, offline, or failed with a retry. */
+/** Renders the state of a `query` that has no data: loading, offline, or failed with a retry. */
 export function QueryFallback({ query }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
 

@@ -30,12 +30,20 @@ export function LeaveConfirmation({
   if (!preventedAction) {
     return null;
   }
-  const textKey = isUploading ? 'leave' : 'discard';
+  const texts = isUploading
+    ? {
+        title: t('upload.leaveTitle'),
+        message: t('upload.leaveMessage'),
+        confirmLabel: t('upload.leave'),
+      }
+    : {
+        title: t('upload.discardTitle'),
+        message: t('upload.discardMessage'),
+        confirmLabel: t('upload.discard'),
+      };
   return (
     <ConfirmSheet
-      title={t(`upload.${textKey}Title`)}
-      message={t(`upload.${textKey}Message`)}
-      confirmLabel={t(`upload.${textKey}`)}
+      {...texts}
       onConfirm={() => navigation.dispatch(preventedAction)}
       onClose={() => setPreventedAction(undefined)}
     />

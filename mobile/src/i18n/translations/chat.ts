@@ -5,7 +5,6 @@ export const chat = defineTranslations({
     findFriends: 'Find friends',
     deletedAccount: 'Deleted account',
     newMessage: 'New message',
-    labelWithBadge: '{{label}}, {{badgeCount}} new',
     officialAccount: 'Official account',
     notificationChannel: 'Messages and laughs',
     send: {
@@ -76,7 +75,6 @@ export const chat = defineTranslations({
     findFriends: 'Arkadaş bul',
     deletedAccount: 'Silinmiş hesap',
     newMessage: 'Yeni mesaj',
-    labelWithBadge: '{{label}}, {{badgeCount}} yeni',
     officialAccount: 'Resmî hesap',
     notificationChannel: 'Mesajlar ve kahkahalar',
     send: {

@@ -3,7 +3,6 @@ import { defineTranslations } from '../defineTranslations';
 export const signIn = defineTranslations({
   en: {
     tagline: 'Swipe memes. Send the good ones. See who laughs.',
-    language: 'Language',
     continueWithEmail: 'Continue with e-mail',
     consent:
       'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy policy</privacy>.',
@@ -28,7 +27,6 @@ export const signIn = defineTranslations({
   },
   tr: {
     tagline: "Caps'leri kaydır. İyilerini gönder. Kim gülüyor, gör.",
-    language: 'Dil',
     continueWithEmail: 'E-postayla devam et',
     consent:
       "Devam ederek <terms>Koşullar</terms>'ı ve <privacy>Gizlilik Politikası</privacy>'nı kabul etmiş olursun.",

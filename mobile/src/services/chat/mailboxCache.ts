@@ -16,6 +16,12 @@ export function findMailboxThread(
   return threads.find(thread => thread.id === threadId);
 }
 
+export function getUnreadTotal(queryClient: QueryClient): number {
+  return (
+    queryClient.getQueryData(MAILBOX_QUERY_KEY)?.pages[0]?.unreadTotal ?? 0
+  );
+}
+
 /** Moves the thread to the top of the mailbox, unless its cached preview is later. */
 function cachePreview(
   queryClient: QueryClient,

@@ -8,7 +8,7 @@ import { findMailboxThread } from '../chat/mailboxCache';
 import type { EventSocket } from '../transport';
 import { observeReceivedLaughs } from './receivedLaughs';
 
-/** Does nothing in the foreground, where the screens display the same news. */
+/** Does nothing in the foreground, where the screens display the same events. */
 export function showBackgroundNotification(
   { localNotifications, crashReporter }: Device,
   notification: ThreadNotification,
