@@ -1,6 +1,5 @@
 export * from './AppText';
 export * from './Avatar';
-export * from './BackButton';
 export * from './Badge';
 export * from './Button';
 export * from './ButtonRow';
