@@ -29,13 +29,16 @@ export function updateRow(
 }
 
 export async function listTablesContaining(database: Queryable, text: string) {
-  const tables = await database.queryRows(
+  const tables = await database.queryRows<{ name: string }>(
     'SELECT relid::regclass::text AS name FROM pg_stat_user_tables',
   );
   const searches = tables.map(
     ({ name }) =>
       `SELECT '${name}' AS name FROM ${name} t WHERE strpos(t::text, $1) > 0`,
   );
-  const matches = await database.queryRows(searches.join(' UNION '), [text]);
+  const matches = await database.queryRows<{ name: string }>(
+    searches.join(' UNION '),
+    [text],
+  );
   return matches.map(match => match.name);
 }
