@@ -47,6 +47,15 @@ async function createBlockedUser() {
   return user;
 }
 
+/** Blocks are read as rows, because the blocked list rightly changes when a caller is renamed or deleted. */
+async function readOwnerRecords() {
+  const blocks = await server.database.queryRows(
+    'SELECT * FROM blocks WHERE blocker_id = $1 ORDER BY sequence',
+    [owner.id],
+  );
+  return { ...(await readAccountViews(owner)), blocks };
+}
+
 test('the scenario has an input for every route', () => {
   expect(Object.keys(inputs).sort()).toEqual(ROUTE_NAMES.toSorted());
 });
@@ -110,18 +119,17 @@ describe.each([
     },
   );
 
-  test("changes none of the owner's records", async () => {
-    // These two rightly add the caller to the owner's lists, or remove them.
+  test("changes none of the owner's records, except by following", async () => {
     const names = listRoutes('session', 'member', 'staff').filter(
-      name => name !== 'followUser' && name !== 'deleteMe',
+      name => name !== 'followUser',
     );
     const callers = await Promise.all(names.map(() => createCaller()));
-    const viewsBefore = await readAccountViews(owner);
+    const recordsBefore = await readOwnerRecords();
 
     await Promise.all(
       names.map((name, index) => callRoute(name, callers[index].token)),
     );
 
-    expect(await readAccountViews(owner)).toEqual(viewsBefore);
+    expect(await readOwnerRecords()).toEqual(recordsBefore);
   });
 });
