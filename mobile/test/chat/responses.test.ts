@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  openThread,
   pressAndSettle,
   renderThread,
   sendText,
@@ -32,6 +33,16 @@ test('a refused laugh is rolled back', async () => {
   await pressControl('Laugh');
   expect(screen.getByText("That's no longer available.")).toBeOnTheScreen();
   expect(screen.queryByText('😂 You laughed')).toBeNull();
+});
+
+test('a laugh stays displayed once the thread is read-only', async () => {
+  const { ada, deniz } = await renderThread();
+  await pressControl('Laugh');
+  await pressControl('Back');
+  await deniz.call('unfollowUser', { userId: ada.id });
+  await openThread();
+  expect(screen.queryByLabelText('More emoji')).toBeNull();
+  expect(screen.getByText('😂 You laughed')).toBeOnTheScreen();
 });
 
 test('the last of several offline reactions is shown and stored', async () => {

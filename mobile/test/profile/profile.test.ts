@@ -59,6 +59,19 @@ test('a laugh rate that changed since the last visit appears on return', async (
   ).toHaveAccessibilityValue({ now: 75 });
 });
 
+test('a category with fewer than five swipes has no laugh rate', async () => {
+  const { server } = await renderNewUser();
+  server.handlers.getHumour = () => ({
+    categories: [
+      { category: 'comics', swipeCount: 4, laughCount: 4 },
+      { category: 'science', swipeCount: 5, laughCount: 3 },
+    ],
+  });
+  await openProfile();
+  expect(screen.queryByLabelText('Laugh rate in Comics')).toBeNull();
+  expect(screen.getByText('Too early to tell: Comics')).toBeOnTheScreen();
+});
+
 test('uploads show from the cache after an offline restart', async () => {
   const { server, user, setOnline, restartApp } = await renderNewUser();
   server.createMemes(1, { uploaderId: user.id, laughCount: 3 });
