@@ -21,6 +21,8 @@ CREATE TABLE users (
   streak_current integer NOT NULL DEFAULT 0,
   streak_best integer NOT NULL DEFAULT 0,
   last_swipe_date date,
+  -- Advances with each change to the user's swipes or weights.
+  swipe_revision integer NOT NULL DEFAULT 0,
   timezone text NOT NULL DEFAULT 'UTC',
   push_token text,
   status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'suspended', 'deleting')),
@@ -41,6 +43,9 @@ CREATE TABLE category_weights (
   category category NOT NULL,
   is_chosen boolean NOT NULL DEFAULT false,
   weight_hundredths smallint NOT NULL CHECK (weight_hundredths BETWEEN 5 AND 100),
+  -- Counters, because a swipe's row is deleted with its meme.
+  swipe_count integer NOT NULL DEFAULT 0,
+  laugh_count integer NOT NULL DEFAULT 0 CHECK (laugh_count BETWEEN 0 AND swipe_count),
   PRIMARY KEY (user_id, category)
 );
 

@@ -46,6 +46,8 @@ CREATE TABLE memes (
 
   laugh_count integer NOT NULL DEFAULT 0,
   seen_count integer NOT NULL DEFAULT 0,
+  -- The sum of swipes.residual.
+  residual_sum numeric(16, 4) NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL DEFAULT now(),
   CHECK ((uploader_id IS NOT NULL) = (source_type = 'user')),
   CHECK (laugh_count BETWEEN 0 AND seen_count)

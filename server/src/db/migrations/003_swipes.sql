@@ -33,11 +33,51 @@ CREATE TABLE swipe_dates (
   PRIMARY KEY (user_id, local_date)
 );
 
--- Counters, because a swipe's row is deleted with its meme.
-ALTER TABLE category_weights
-  ADD swipe_count integer NOT NULL DEFAULT 0,
-  ADD laugh_count integer NOT NULL DEFAULT 0,
-  ADD CHECK (laugh_count BETWEEN 0 AND swipe_count);
+-- Stores swipes that the server planned at `expected_revision` of their user, or
+-- returns false if that revision has passed. As a function it holds the locks of
+-- popular memes and uploaders for no network round trip.
+CREATE FUNCTION store_swipes(swiper_id uuid, expected_revision integer, batch json, scored_user_ids uuid[])
+RETURNS boolean LANGUAGE plpgsql AS $$
+DECLARE
+  new_swipes swipes[] := ARRAY(SELECT json_populate_recordset(NULL::swipes, batch));
+  swipe swipes;
+  meme_category text;
+BEGIN
+  -- Users in id order, then memes in id order, so that no two batches deadlock.
+  IF cardinality(scored_user_ids) > 0 THEN
+    PERFORM FROM users WHERE id = ANY(swiper_id || scored_user_ids) ORDER BY id FOR NO KEY UPDATE;
+  END IF;
+  UPDATE users SET swipe_revision = swipe_revision + 1
+  WHERE id = swiper_id AND swipe_revision = expected_revision;
+  IF NOT FOUND THEN
+    RETURN false;
+  END IF;
+  IF cardinality(new_swipes) > 1 THEN
+    PERFORM FROM memes WHERE id = ANY(ARRAY(SELECT meme_id FROM unnest(new_swipes))) ORDER BY id FOR NO KEY UPDATE;
+  END IF;
 
--- The sum of swipes.residual.
-ALTER TABLE memes ADD residual_sum numeric(16, 4) NOT NULL DEFAULT 0;
+  FOREACH swipe IN ARRAY new_swipes LOOP
+    UPDATE memes
+    SET seen_count = seen_count + 1,
+        laugh_count = laugh_count + (swipe.verdict = 'laugh')::int,
+        residual_sum = residual_sum + swipe.residual
+    WHERE id = swipe.meme_id
+    RETURNING category INTO meme_category;
+
+    UPDATE category_weights
+    SET weight_hundredths = swipe.weight_after,
+        swipe_count = swipe_count + 1,
+        laugh_count = laugh_count + (swipe.verdict = 'laugh')::int
+    WHERE user_id = swiper_id AND category = meme_category;
+
+    INSERT INTO swipes (user_id, id, meme_id, verdict, is_exploration, at, residual, weight_before, weight_after)
+    VALUES (swiper_id, swipe.id, swipe.meme_id, swipe.verdict, swipe.is_exploration, swipe.at,
+            swipe.residual, swipe.weight_before, swipe.weight_after);
+  END LOOP;
+
+  -- An id appears once for each laugh that scores for it.
+  FOR index IN 1..cardinality(scored_user_ids) LOOP
+    UPDATE users SET laughs_caused = laughs_caused + 1 WHERE id = scored_user_ids[index];
+  END LOOP;
+  RETURN true;
+END $$;

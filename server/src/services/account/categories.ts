@@ -1,6 +1,7 @@
 import { type Category, getInitialWeight, type User } from '@kikir/common';
 import type { Database } from '../../db/database';
 import { requestFirstPick } from '../curator/schedule';
+import { lockSwipeState } from '../swipes/locks';
 import { getAccount } from './users';
 
 /** Resets the weight of each category whose selection changed; the others keep what they learned. */
@@ -10,11 +11,7 @@ export function setCategories(
   categories: Category[],
 ): Promise<User> {
   return database.runTransaction(async transaction => {
-    // Swipes take this lock before they update the same weights.
-    await transaction.execute(
-      'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE',
-      [userId],
-    );
+    await lockSwipeState(transaction, userId);
     await transaction.execute(
       `UPDATE category_weights
        SET is_chosen = NOT is_chosen,

@@ -8,6 +8,7 @@ import {
   type User,
 } from '@kikir/common';
 import type { Queryable } from '../../db/database';
+import { STREAK_COLUMNS } from '../swipes/streak';
 
 interface UserIdentity {
   email: string;
@@ -52,8 +53,7 @@ export async function getAccount(
   >(
     `SELECT id, email, handle, display_name AS "displayName", language,
             is_private AS "isPrivate", role, laughs_caused AS "laughsCaused",
-            streak_current AS "streakCurrent", streak_best AS "streakBest",
-            last_swipe_date AS "lastSwipeDate", timezone, push_token AS "pushToken",
+            ${STREAK_COLUMNS}, timezone, push_token AS "pushToken",
             status, created_at AS "createdAt", categories, weights,
             (SELECT json_build_object('id', friend.id, 'handle', friend.handle,
                                       'displayName', friend.display_name, 'score', score)

@@ -1,6 +1,5 @@
 import type { Category, ParsedInput, RouteOutput } from '@kikir/common';
 import type { ServerContext } from '../../context';
-import type { Queryable } from '../../db/database';
 import { type MemeRow, toMeme } from '../memes/memeRow';
 import {
   CANDIDATES_PER_CATEGORY,
@@ -19,22 +18,30 @@ async function loadDeckState(
   heldMemeIds: readonly string[],
 ): Promise<DeckState> {
   const [catalog, viewer, history] = await Promise.all([
-    catalogReplica.getCurrent(),
+    catalogReplica.getCached(),
     loadViewer(database, userId, heldMemeIds),
     swipeHistories.getCurrent(userId),
   ]);
   return { catalog, viewer, history };
 }
 
-/** Runs `selectMemes`, and again without any meme that the database rejects. Adds each meme's row. */
+/**
+ * Runs `selectMemes` and adds each meme's row. The catalog can be a second old, so this
+ * selects again if the database rejects a meme, or if fewer than `expectedCount` are found.
+ */
 async function selectEligibleMemes<Selection extends { ordinal: number }>(
-  database: Queryable,
+  { database, catalogReplica }: ServerContext,
   userId: string,
   state: DeckState,
+  expectedCount: number,
   selectMemes: () => Selection[],
 ): Promise<(Selection & { row: MemeRow })[]> {
   while (true) {
-    const selections = selectMemes();
+    let selections = selectMemes();
+    if (selections.length < expectedCount) {
+      state.catalog = await catalogReplica.getCurrent();
+      selections = selectMemes();
+    }
     const ordinals = selections.map(({ ordinal }) => ordinal);
     const rows = await loadEligibleMemes(database, userId, ordinals);
     const rejectedOrdinals = ordinals.filter(ordinal => !rows.has(ordinal));
@@ -45,6 +52,7 @@ async function selectEligibleMemes<Selection extends { ordinal: number }>(
       }));
     }
     state.viewer.excludedOrdinals.push(...rejectedOrdinals);
+    state.catalog = await catalogReplica.getCurrent();
   }
 }
 
@@ -54,7 +62,7 @@ export async function getDeck(
   { limit, holding }: ParsedInput<'getDeck'>,
 ): Promise<RouteOutput<'getDeck'>> {
   const state = await loadDeckState(context, userId, holding);
-  const cards = await selectEligibleMemes(context.database, userId, state, () =>
+  const cards = await selectEligibleMemes(context, userId, state, limit, () =>
     dealCards(state, limit, Math.random),
   );
   return {
@@ -75,20 +83,15 @@ export async function findBestMemeId(
   excludedMemeIds: readonly string[],
 ): Promise<string | undefined> {
   const state = await loadDeckState(context, userId, excludedMemeIds);
-  const [best] = await selectEligibleMemes(
-    context.database,
-    userId,
-    state,
-    () => {
-      const source = new CandidateSource(state);
-      const candidate = findBestCandidate(
-        categories.flatMap(category =>
-          source.listCandidates(category, CANDIDATES_PER_CATEGORY),
-        ),
-        ({ score }) => score,
-      );
-      return candidate ? [candidate.meme] : [];
-    },
-  );
+  const [best] = await selectEligibleMemes(context, userId, state, 1, () => {
+    const source = new CandidateSource(state);
+    const candidate = findBestCandidate(
+      categories.flatMap(category =>
+        source.listCandidates(category, CANDIDATES_PER_CATEGORY),
+      ),
+      ({ score }) => score,
+    );
+    return candidate ? [candidate.meme] : [];
+  });
   return best?.row.id;
 }

@@ -1,6 +1,5 @@
 import type { Language } from '@kikir/common';
 import type { Queryable } from '../../db/database';
-import { buildIdArraySql } from '../swipes/idArraySql';
 import type { CategoryWeight } from './slots';
 
 /** The state of the user to whom cards are dealt, apart from their swipe history. */
@@ -35,7 +34,7 @@ export function loadViewer(
     `SELECT language, weights, "swipeCount",
        ARRAY(
          SELECT ordinal
-         FROM unnest(${buildIdArraySql('$2')}) WITH ORDINALITY held (id, index) JOIN memes USING (id)
+         FROM unnest($2::uuid[]) WITH ORDINALITY held (id, index) JOIN memes USING (id)
          WHERE (SELECT meme_id FROM swipes WHERE user_id = $1 AND meme_id = held.id) IS NULL
          ORDER BY index
        ) AS "heldOrdinals",

@@ -9,6 +9,7 @@ export interface BatchMeme {
   id: string;
   ordinal: number;
   category: Category;
+  uploaderId: string | null;
 }
 
 /** The stored state that decides the outcome of a batch. */

@@ -1,14 +1,20 @@
 import {
   getActiveStreakLength,
   type RouteOutput,
+  type Streak,
   type Swipe,
   toLocalDate,
 } from '@kikir/common';
 import type { ServerContext } from '../../context';
+import type { Database } from '../../db/database';
 import type { Catalog } from '../taste/catalog/catalog';
 import { fitUserTerms, sumUserTerms, type UserTerms } from '../taste/userTerms';
-import { insertSwipes, lockBatchState, type SwipeRow } from './batchQueries';
-import { lockSwiperAndUploaders } from './locks';
+import {
+  loadSwiperState,
+  storeSwipes,
+  type SwipeRow,
+  type SwiperState,
+} from './batchQueries';
 import { type AcceptedSwipe, planBatch } from './planBatch';
 import { extendStreak } from './streak';
 import { listObservations } from './swipeHistory';
@@ -37,7 +43,6 @@ function toSwipeRow(
   return {
     id: swipe.id,
     meme_id: swipe.memeId,
-    category: swipe.meme.category,
     verdict: swipe.verdict,
     is_exploration: swipe.isExploration,
     at: getSwipeTime(swipe, now),
@@ -47,48 +52,83 @@ function toSwipeRow(
   };
 }
 
-/** Stores a batch in one transaction. Repeating it changes nothing. */
-export async function recordSwipes(
-  { database, catalogReplica, swipeHistories }: ServerContext,
+async function buildSwipeRows(
+  { catalogReplica, swipeHistories }: ServerContext,
   userId: string,
-  swipes: readonly Swipe[],
-): Promise<RouteOutput<'recordSwipes'>> {
-  const now = new Date();
+  swipes: readonly AcceptedSwipe[],
+  now: Date,
+): Promise<SwipeRow[]> {
   const catalog = await catalogReplica.getCached();
-  const history = await swipeHistories.getCurrent(userId);
+  const history = await swipeHistories.getCached(userId);
   const terms = fitUserTerms(
     listObservations(history, catalog),
     catalog.meanLaughRate,
   );
+  return swipes.map(swipe =>
+    toSwipeRow(swipe, computeResidual(swipe, catalog, terms), now),
+  );
+}
 
-  return database.runTransaction(async transaction => {
-    const memeIds = swipes.map(swipe => swipe.memeId);
-    const { timezone, ...previousStreak } = await lockSwiperAndUploaders(
-      transaction,
-      userId,
-      memeIds,
-    );
-    const state = await lockBatchState(transaction, userId, swipes);
-    const { results, accepted } = planBatch(swipes, state);
+/** A laugh at someone else's upload scores for its uploader. */
+function listScoredUserIds(
+  userId: string,
+  swipes: readonly AcceptedSwipe[],
+): string[] {
+  return swipes
+    .filter(
+      ({ verdict, meme }) => verdict === 'laugh' && meme.uploaderId !== userId,
+    )
+    .flatMap(({ meme }) => meme.uploaderId ?? []);
+}
 
-    const rows = accepted.map(swipe =>
-      toSwipeRow(swipe, computeResidual(swipe, catalog, terms), now),
-    );
-    await insertSwipes(transaction, userId, rows);
-
-    const dates = accepted.map(swipe =>
-      toLocalDate(getSwipeTime(swipe, now), swipe.timezone ?? timezone),
-    );
-    const streak = await extendStreak(
-      transaction,
-      userId,
-      previousStreak,
-      dates,
-    );
-    const streakCurrent = getActiveStreakLength(
+/** Returns the streak to display. Only the first swipe of a day needs a write. */
+async function updateStreak(
+  database: Database,
+  userId: string,
+  state: SwiperState,
+  swipes: readonly Swipe[],
+  now: Date,
+): Promise<Streak> {
+  const newDates = swipes
+    .map(swipe =>
+      toLocalDate(getSwipeTime(swipe, now), swipe.timezone ?? state.timezone),
+    )
+    .filter(date => date !== state.lastSwipeDate);
+  const streak =
+    newDates.length > 0
+      ? await extendStreak(database, userId, newDates)
+      : state;
+  return {
+    streakCurrent: getActiveStreakLength(
       streak,
-      toLocalDate(now, timezone),
-    );
-    return { results, streak: { ...streak, streakCurrent } };
+      toLocalDate(now, state.timezone),
+    ),
+    streakBest: streak.streakBest,
+    lastSwipeDate: streak.lastSwipeDate,
+  };
+}
+
+/**
+ * Plans a batch without locks and stores it atomically, planning again if another
+ * request changed the user's swipes meanwhile. Repeating a batch changes nothing.
+ */
+export async function recordSwipes(
+  context: ServerContext,
+  userId: string,
+  swipes: readonly Swipe[],
+): Promise<RouteOutput<'recordSwipes'>> {
+  const { database } = context;
+  const now = new Date();
+  const state = await loadSwiperState(database, userId, swipes);
+  const { results, accepted } = planBatch(swipes, state);
+
+  // The streak goes first: after a crash between the two writes, the retry repeats both.
+  const streak = await updateStreak(database, userId, state, accepted, now);
+  const isStored = await storeSwipes(database, {
+    userId,
+    revision: state.revision,
+    rows: await buildSwipeRows(context, userId, accepted, now),
+    scoredUserIds: listScoredUserIds(userId, accepted),
   });
+  return isStored ? { results, streak } : recordSwipes(context, userId, swipes);
 }

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/database';
-import { lockSwiperAndUploaders } from './locks';
+import { lockSwipeState } from './locks';
 
 /** Bounds how long other users' swipes wait for the locked memes. */
 const MAX_REMOVED_SWIPE_COUNT = 1000;
@@ -13,7 +13,7 @@ export async function removeUserSwipes(
   transaction: Queryable,
   userId: string,
 ): Promise<number> {
-  await lockSwiperAndUploaders(transaction, userId, []);
+  await lockSwipeState(transaction, userId);
   const memes = await transaction.queryRows<{ id: string }>(
     `SELECT id FROM memes
      WHERE id = ANY(ARRAY(SELECT meme_id FROM swipes WHERE user_id = $1 ORDER BY sequence DESC LIMIT $2))

@@ -9,6 +9,8 @@ import {
 export interface SwipeHistoryCache {
   /** Returns the user's stored swipes, reading only those that this process has not seen. */
   getCurrent(userId: string): Promise<SwipeHistory>;
+  /** Returns the history as of the user's last deck on this process, which saves a query. */
+  getCached(userId: string): Promise<SwipeHistory>;
 }
 
 interface CacheEntry {
@@ -58,18 +60,21 @@ export function createSwipeHistoryCache(
       ARRAY_ELEMENT_BYTES * (ordinals.length + laughFlags.length),
   });
 
+  async function getCurrent(userId: string): Promise<SwipeHistory> {
+    const entry = entries.get(userId);
+    const suffix = await loadSuffix(database, userId, entry?.lastSequence);
+    const prefix = entry && suffix.isCacheValid ? entry.history : EMPTY_HISTORY;
+    if (suffix.lastSequence === null) {
+      return prefix;
+    }
+    const history = concatHistories(prefix, suffix);
+    entries.set(userId, { history, lastSequence: suffix.lastSequence });
+    return history;
+  }
+
   return {
-    async getCurrent(userId) {
-      const entry = entries.get(userId);
-      const suffix = await loadSuffix(database, userId, entry?.lastSequence);
-      const prefix =
-        entry && suffix.isCacheValid ? entry.history : EMPTY_HISTORY;
-      if (suffix.lastSequence === null) {
-        return prefix;
-      }
-      const history = concatHistories(prefix, suffix);
-      entries.set(userId, { history, lastSequence: suffix.lastSequence });
-      return history;
-    },
+    getCurrent,
+    getCached: async userId =>
+      entries.get(userId)?.history ?? getCurrent(userId),
   };
 }

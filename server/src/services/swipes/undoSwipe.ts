@@ -1,6 +1,6 @@
 import type { Database, Queryable } from '../../db/database';
 import { ApiError } from '../../errors';
-import { lockSwiperAndUploaders } from './locks';
+import { lockSwipeState } from './locks';
 
 interface UndoState {
   isLatest: boolean;
@@ -61,15 +61,12 @@ export function undoSwipe(
   swipeId: string,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    const swipe = await transaction.queryRow<{ memeId: string }>(
-      'SELECT meme_id AS "memeId" FROM swipes WHERE user_id = $1 AND id = $2',
+    const swipe = await transaction.queryRow<{ uploaderId: string | null }>(
+      `SELECT uploader_id AS "uploaderId" FROM swipes JOIN memes ON memes.id = meme_id
+       WHERE user_id = $1 AND swipes.id = $2`,
       [userId, swipeId],
     );
-    await lockSwiperAndUploaders(
-      transaction,
-      userId,
-      swipe ? [swipe.memeId] : [],
-    );
+    await lockSwipeState(transaction, userId, swipe?.uploaderId);
     const { isLatest, isUndone } = await getUndoState(
       transaction,
       userId,
