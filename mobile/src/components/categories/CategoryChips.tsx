@@ -74,6 +74,8 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.smallGap,
+    // Two equal columns, unless a label needs a whole row.
+    minWidth: '48%',
     minHeight: 52,
     paddingHorizontal: SPACING.narrowGutter,
     borderRadius: RADII.control,
