@@ -1,6 +1,6 @@
 import type { User } from '@kikir/common';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { ME_QUERY_KEY } from '../services/queryKeys';
+import { ME_QUERY_KEY } from '../services/cache/queryKeys';
 import { type RouteMutation, useRouteMutation, useRouteQuery } from './api';
 import { useAccount } from './services';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { ME_QUERY_KEY } from '../services/queryKeys';
+import { ME_QUERY_KEY } from '../services/cache/queryKeys';
 import { isRefusal } from '../services/requestError';
 import { getDeviceTimezone } from '../services/timezone';
 import { useMe } from './account';

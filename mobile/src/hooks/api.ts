@@ -14,7 +14,7 @@ import {
   getQueryKey,
   invalidateRoutes,
   type PagedRouteName,
-} from '../services/queryKeys';
+} from '../services/cache/queryKeys';
 import { useAccount } from './services';
 import { useShowError } from './toasts';
 

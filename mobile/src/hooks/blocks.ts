@@ -1,8 +1,8 @@
 import type { Mute, UserSummary } from '@kikir/common';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { removeCachedUser } from '../services/blockedUserCache';
-import { invalidateRoutes } from '../services/queryKeys';
+import { removeCachedUser } from '../services/cache/blockedUserCache';
+import { invalidateRoutes } from '../services/cache/queryKeys';
 import {
   type PagedQuery,
   type RouteMutation,

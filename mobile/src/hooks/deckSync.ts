@@ -1,6 +1,7 @@
 import type { RouteName } from '@kikir/common';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { invalidateRoutes } from '../services/cache/queryKeys';
 import {
   getPreferencesKey,
   getRemainingCards,
@@ -9,7 +10,6 @@ import {
 } from '../services/deck/deckQuery';
 import { VISIBLE_CARD_COUNT } from '../services/deck/deckState';
 import { syncDeckWithQueue } from '../services/deck/deckSync';
-import { invalidateRoutes } from '../services/queryKeys';
 import { useMe } from './account';
 import { useIsOnline } from './connectivity';
 import { useDeckCards, useDeckQuery } from './deck';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
-import { refetchRoutes } from '../services/chat/refetchRoutes';
-import { ME_QUERY_KEY } from '../services/queryKeys';
+import { ME_QUERY_KEY } from '../services/cache/queryKeys';
+import { refetchRoutes } from '../services/cache/refetchRoutes';
 import { showBackgroundNotification } from '../services/realtime/backgroundNotifications';
 import { RequestError } from '../services/requestError';
 import { useIsOnline } from './connectivity';

@@ -2,6 +2,7 @@ import type { Message, Thread } from '@kikir/common';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { getQueryKey } from '../services/cache/queryKeys';
 import { findMailboxThread } from '../services/chat/mailboxCache';
 import { evictOlderMessages } from '../services/chat/messageCache';
 import { removeFromOutbox } from '../services/chat/outbox';
@@ -10,7 +11,6 @@ import {
   isDelivered,
   type TimelineItem,
 } from '../services/chat/timeline';
-import { getQueryKey } from '../services/queryKeys';
 import { type PagedQuery, usePagedQuery } from './api';
 import { useUnsentMessages } from './outbox';
 import { useAccount } from './services';

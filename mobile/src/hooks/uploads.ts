@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PickedPhoto, PhotoPickerResult } from '../device/types';
-import { invalidateRoutes } from '../services/queryKeys';
+import { invalidateRoutes } from '../services/cache/queryKeys';
 import { RequestError } from '../services/requestError';
 import { type PagedQuery, usePagedQuery } from './api';
 import { useRefetchOnFocus } from './focusRefetch';

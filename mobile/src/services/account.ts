@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Device } from '../device/types';
 import { type ApiClient, createApiClient } from './apiClient';
-import { openQueryCache } from './queryCache';
+import { openQueryCache } from './cache/queryCache';
 import { type OfflineQueue, openOfflineQueue } from './queue/offlineQueue';
 import { createQueueStorage } from './queue/queueStorage';
 import type { EventSocket, Transport } from './transport';

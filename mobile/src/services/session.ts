@@ -6,7 +6,7 @@ import {
   type Credentials,
   openAccount,
 } from './account';
-import { ME_QUERY_KEY } from './queryKeys';
+import { ME_QUERY_KEY } from './cache/queryKeys';
 
 type SessionState =
   | { status: 'restoring' }

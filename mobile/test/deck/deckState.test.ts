@@ -1,5 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import fc from 'fast-check';
+import { ME_QUERY_KEY } from '../../src/services/cache/queryKeys';
 import {
   setCardSkipped,
   swipeCard,
@@ -12,7 +13,6 @@ import {
   restartRefill,
 } from '../../src/services/deck/deckQuery';
 import { syncDeckWithQueue } from '../../src/services/deck/deckSync';
-import { ME_QUERY_KEY } from '../../src/services/queryKeys';
 import { createServices } from '../support/services';
 
 /** Opens a deck whose responses arrive only when the test delivers them. */

@@ -47,7 +47,7 @@ export function CardImage({ card, onPress }: CardImageProps): ReactElement {
         <GestureDetector gesture={tap}>
           <View
             accessible
-            accessibilityHint={t('deck.zoomHint')}
+            accessibilityHint={t('meme.zoomHint')}
             accessibilityActions={[
               { name: 'activate', label: t('deck.zoom') },
               ...VERDICTS.map(name => ({

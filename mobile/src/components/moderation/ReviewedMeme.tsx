@@ -20,7 +20,7 @@ export function ReviewedMeme({ meme }: ReviewedMemeProps): ReactElement {
   return (
     <View>
       <Touchable
-        accessibilityHint={t('deck.zoomHint')}
+        accessibilityHint={t('meme.zoomHint')}
         onPress={() => navigation.navigate('Zoom', { meme })}
         style={styles.frame}
       >

@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useUploads } from '../../hooks/uploads';
-import { loadNextPage } from '../../services/loadNextPage';
+import { loadNextPage } from '../../services/cache/loadNextPage';
 import { createThemedStyles, RADII, SPACING } from '../../theme';
 import { MemeImage } from '../meme/MemeImage';
 import { AppText, Button, Icon, QueryFallback, Touchable } from '../ui';

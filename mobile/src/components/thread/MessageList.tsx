@@ -9,8 +9,8 @@ import {
   useReadMarker,
 } from '../../hooks/messageVisibility';
 import { useTimeline } from '../../hooks/thread';
+import { loadNextPage } from '../../services/cache/loadNextPage';
 import type { TimelineItem } from '../../services/chat/timeline';
-import { loadNextPage } from '../../services/loadNextPage';
 import { SPACING } from '../../theme';
 import { DayDivider } from './DayDivider';
 import { JumpToLatestButton } from './JumpToLatestButton';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/api';
-import { loadNextPage } from '../../services/loadNextPage';
+import { loadNextPage } from '../../services/cache/loadNextPage';
 import { AppText, Button, Spinner } from '../ui';
 
 interface OlderMessagesStatusProps {

@@ -58,7 +58,7 @@ export function ImageLoader({
       {status === 'slow' && <Spinner style={StyleSheet.absoluteFill} />}
       {status === 'failed' ? (
         <View style={styles.failure}>
-          <AppText color="quietInk">{t('deck.imageFailed')}</AppText>
+          <AppText color="quietInk">{t('meme.imageFailed')}</AppText>
           <Button
             label={t('general.retry')}
             size="small"

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/api';
-import { loadNextPage } from '../../services/loadNextPage';
+import { loadNextPage } from '../../services/cache/loadNextPage';
 import { SPACING } from '../../theme';
 import { QueryFallback } from './QueryFallback';
 

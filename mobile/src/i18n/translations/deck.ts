@@ -10,9 +10,7 @@ export const deck = defineTranslations({
     hint: "Swipe right if it's funny, left if it's not",
     empty: "You've seen everything for now. Pull to refresh.",
     refresh: 'Refresh',
-    imageFailed: "This image didn't load.",
     zoom: 'Zoom',
-    zoomHint: 'Opens the meme at full size',
     tapToRead: 'Tap to read',
     share: 'Share',
     reasons: {
@@ -38,9 +36,7 @@ export const deck = defineTranslations({
     hint: 'Komikse sağa, değilse sola kaydır',
     empty: 'Şimdilik hepsini gördün. Yenilemek için aşağı çek.',
     refresh: 'Yenile',
-    imageFailed: 'Bu görsel yüklenemedi.',
     zoom: 'Büyüt',
-    zoomHint: "Caps'i tam boyutta açar",
     tapToRead: 'Okumak için dokun',
     share: 'Paylaş',
     reasons: {

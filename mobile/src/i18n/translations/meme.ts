@@ -5,10 +5,14 @@ export const meme = defineTranslations({
     credit: 'by {{creatorName}} · {{communityName}}',
     defaultAltText: 'Meme by {{creatorName}}',
     openPostHint: 'Opens the original post',
+    imageFailed: "This image didn't load.",
+    zoomHint: 'Opens the meme at full size',
   },
   tr: {
     credit: '{{creatorName}} paylaştı · {{communityName}}',
     defaultAltText: '{{creatorName}} tarafından paylaşılan caps',
     openPostHint: 'Orijinal gönderiyi açar',
+    imageFailed: 'Bu görsel yüklenemedi.',
+    zoomHint: "Caps'i tam boyutta açar",
   },
 });

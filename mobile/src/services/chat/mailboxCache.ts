@@ -1,10 +1,10 @@
 import type { LaughEvent, Message, Thread, UnreadEvent } from '@kikir/common';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Account } from '../account';
-import { getPagedQueryKey, getQueryKey } from '../queryKeys';
-import { getItems, mapPageItems } from './pages';
-import { patchQuery } from './patchQuery';
-import { refetchRoutes } from './refetchRoutes';
+import { getItems, mapPageItems } from '../cache/pages';
+import { patchQuery } from '../cache/patchQuery';
+import { getPagedQueryKey, getQueryKey } from '../cache/queryKeys';
+import { refetchRoutes } from '../cache/refetchRoutes';
 
 export const MAILBOX_QUERY_KEY = getPagedQueryKey('listThreads', {});
 

@@ -1,8 +1,8 @@
 import type { LaughEvent, Message, ReactionEvent } from '@kikir/common';
 import type { QueryClient } from '@tanstack/react-query';
-import { getPagedQueryKey } from '../queryKeys';
-import { getItems, mapPageItems } from './pages';
-import { patchQuery } from './patchQuery';
+import { getItems, mapPageItems } from '../cache/pages';
+import { patchQuery } from '../cache/patchQuery';
+import { getPagedQueryKey } from '../cache/queryKeys';
 
 /** A null `emoji` removes the user's reaction. */
 export function replaceReaction(

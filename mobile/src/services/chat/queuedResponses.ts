@@ -1,6 +1,6 @@
 import type { Message } from '@kikir/common';
 import type { Account } from '../account';
-import { invalidateRoutes } from '../queryKeys';
+import { invalidateRoutes } from '../cache/queryKeys';
 import type { WriteResult } from '../queue/offlineQueue';
 import type { QueuedWrite } from '../queue/queuedWrite';
 import { cacheLaugh, cacheReaction, replaceReaction } from './messageCache';

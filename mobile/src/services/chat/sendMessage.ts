@@ -1,11 +1,11 @@
 import type { RouteInput } from '@kikir/common';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Account } from '../account';
-import { getPagedQueryKey, invalidateRoutes } from '../queryKeys';
+import { getItems } from '../cache/pages';
+import { getPagedQueryKey, invalidateRoutes } from '../cache/queryKeys';
 import { isRefusal } from '../requestError';
 import { cacheMessagePreview } from './mailboxCache';
 import { cacheMessage } from './messageCache';
-import { getItems } from './pages';
 
 /** The latest recipient leads the Send sheet. Refetching now keeps its rows from moving after it opens. */
 function refreshRecipientOrder(

@@ -1,7 +1,7 @@
 import type { Card, User } from '@kikir/common';
 import type { DataTag, QueryKey } from '@tanstack/react-query';
 import type { Account } from '../account';
-import { getQueryKey, ME_QUERY_KEY } from '../queryKeys';
+import { getQueryKey, ME_QUERY_KEY } from '../cache/queryKeys';
 import {
   type DeckState,
   EMPTY_DECK,

@@ -1,7 +1,7 @@
 import type { Streak } from '@kikir/common';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '../../device/types';
-import { invalidateRoutes, ME_QUERY_KEY } from '../queryKeys';
+import { invalidateRoutes, ME_QUERY_KEY } from '../cache/queryKeys';
 import type { SentWrite } from '../queue/queuedWrite';
 import { RequestError } from '../requestError';
 import { removeCards, removeMutedCards } from './deckActions';

@@ -1,7 +1,7 @@
 import { LIMITS, type RouteInput, type RouteOutput } from '@kikir/common';
 
 /** The routes that work offline. Each one is safe to repeat. */
-export type QueuedRouteName =
+type QueuedRouteName =
   | 'recordSwipes'
   | 'undoSwipe'
   | 'laughAtMessage'

@@ -1,6 +1,9 @@
 import type { RouteName, SenderLaughEvent, UnreadEvent } from '@kikir/common';
 import type { QueryClient } from '@tanstack/react-query';
 import type { Account } from '../account';
+import { patchQuery } from '../cache/patchQuery';
+import { ME_QUERY_KEY } from '../cache/queryKeys';
+import { refetchRoutes } from '../cache/refetchRoutes';
 import {
   cacheLaughPreview,
   cacheMessagePreview,
@@ -8,9 +11,6 @@ import {
   cacheUnreadTotal,
 } from '../chat/mailboxCache';
 import { cacheLaugh, cacheMessage, cacheReaction } from '../chat/messageCache';
-import { patchQuery } from '../chat/patchQuery';
-import { refetchRoutes } from '../chat/refetchRoutes';
-import { ME_QUERY_KEY } from '../queryKeys';
 import type { EventSocket } from '../transport';
 import { observeReceivedLaughs } from './receivedLaughs';
 

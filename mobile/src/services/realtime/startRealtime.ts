@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '../../device/types';
 import type { Account } from '../account';
 import type { AppServices } from '../appServices';
+import { invalidateRoutes } from '../cache/queryKeys';
 import { deliverLaughs } from '../laughs/laughDelivery';
 import { createLaughToast } from '../laughs/laughToast';
-import { invalidateRoutes } from '../queryKeys';
 import { notifyOfEvents } from './backgroundNotifications';
 import { syncCache } from './cacheSync';
 import { maintainConnection } from './connection';

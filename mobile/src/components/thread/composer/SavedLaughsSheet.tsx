@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 import { useSavedLaughs } from '../../../hooks/send';
-import { loadNextPage } from '../../../services/loadNextPage';
+import { loadNextPage } from '../../../services/cache/loadNextPage';
 import { createThemedStyles, RADII, SPACING } from '../../../theme';
 import { MemeImage } from '../../meme/MemeImage';
 import {

@@ -37,7 +37,7 @@ export function MemeBubble({
         <ImageLoader>
           {loadListeners => (
             <Touchable
-              accessibilityHint={t('deck.zoomHint')}
+              accessibilityHint={t('meme.zoomHint')}
               onPress={() => navigation.navigate('Zoom', { meme })}
               style={styles.image}
               {...pressableProps}

@@ -4,8 +4,8 @@ import {
   cacheUnreadTotal,
   getUnreadTotal,
   MAILBOX_QUERY_KEY,
-} from './chat/mailboxCache';
-import { getItems, mapPageItems } from './chat/pages';
+} from '../chat/mailboxCache';
+import { getItems, mapPageItems } from './pages';
 import {
   getPagedQueryKey,
   getQueryKey,

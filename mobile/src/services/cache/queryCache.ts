@@ -10,8 +10,8 @@ import {
   persistQueryClientSave,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
-import type { Device } from '../device/types';
-import { hasErrorCode, isRefusal } from './requestError';
+import type { Device } from '../../device/types';
+import { hasErrorCode, isRefusal } from '../requestError';
 
 interface QueryCache {
   queryClient: QueryClient;

@@ -1,6 +1,6 @@
 import type { RouteName } from '@kikir/common';
 import type { QueryClient } from '@tanstack/react-query';
-import { invalidateRoutes } from '../queryKeys';
+import { invalidateRoutes } from './queryKeys';
 
 /** Unlike invalidation alone, this also restarts a query's first fetch, which may have read older data. */
 export async function refetchRoutes(
