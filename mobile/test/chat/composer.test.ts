@@ -2,18 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildSwipe } from '../support/builders';
 import {
   createChat,
-  failRequest,
   getComposer,
   openThread,
-  pressAndSettle,
   renderThread,
   submitText,
-  TRANSITION_MS,
 } from '../support/chat';
-import { advanceTime, pressControl } from '../support/renderApp';
-
-/** Longer than the interval at which the query cache is stored. */
-const PERSIST_MS = 1_100;
+import { failRequest } from '../support/memoryServer/transport';
+import {
+  advanceTime,
+  pressControl,
+  pressSheetButton,
+  waitForCacheWrite,
+  waitForSheet,
+} from '../support/renderApp';
 
 function getSendButton() {
   return screen.getByRole('button', { name: 'Send message' });
@@ -43,7 +44,7 @@ test('a draft survives going back and a restart', async () => {
   const { restartApp } = await renderThread();
   fireEvent.changeText(getComposer(), 'Half a thou');
   await pressControl('Back');
-  await advanceTime(PERSIST_MS);
+  await waitForCacheWrite();
   await restartApp();
   await openThread();
   expect(getComposer()).toHaveDisplayValue('Half a thou');
@@ -78,7 +79,7 @@ test('a send that a restart interrupted can be retried', async () => {
   const { server, transport, restartApp } = await renderThread();
   transport.interceptors.sendMessage = () => new Promise(jest.fn());
   await submitText('Hello');
-  await advanceTime(PERSIST_MS);
+  await waitForCacheWrite();
   delete transport.interceptors.sendMessage;
   await restartApp();
   await openThread();
@@ -89,9 +90,9 @@ test('a send that a restart interrupted can be retried', async () => {
 test('a saved laugh can be attached', async () => {
   const { server, ada, meme } = await renderThread();
   await ada.call('recordSwipes', { swipes: [buildSwipe(meme)] });
-  await pressAndSettle('Attach a meme');
+  await pressSheetButton('Attach a meme');
   fireEvent.press(screen.getByHintText('Sends this meme'));
-  await advanceTime(TRANSITION_MS);
+  await waitForSheet();
   expect(server.records.messages.at(-1)).toMatchObject({
     senderId: ada.id,
     memeId: meme.id,

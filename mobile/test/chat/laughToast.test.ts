@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import {
   createChat,
-  failRequest,
   laughAt,
   openThread,
   setForeground,
 } from '../support/chat';
+import { failRequest } from '../support/memoryServer/transport';
 import { advanceTime, pressControl } from '../support/renderApp';
 
 const TOAST_TITLE = 'Deniz laughed at your meme';

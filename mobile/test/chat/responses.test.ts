@@ -1,18 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   openThread,
-  pressAndSettle,
   renderThread,
   sendText,
   submitText,
-  TRANSITION_MS,
 } from '../support/chat';
-import { RouteError } from '../support/memoryServer';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { respondWithError } from '../support/memoryServer/transport';
+import {
+  pressControl,
+  pressSheetButton,
+  waitForSheet,
+} from '../support/renderApp';
 
 async function openMenu(text: string, eventName = 'longPress') {
   fireEvent(screen.getByRole('button', { name: text }), eventName);
-  await advanceTime(TRANSITION_MS);
+  await waitForSheet();
 }
 
 test('a laugh offline shows at once and is stored on reconnection', async () => {
@@ -27,9 +29,7 @@ test('a laugh offline shows at once and is stored on reconnection', async () => 
 
 test('a refused laugh is rolled back', async () => {
   const { transport } = await renderThread();
-  transport.interceptors.laughAtMessage = () => {
-    throw new RouteError('not_found');
-  };
+  transport.interceptors.laughAtMessage = respondWithError('not_found');
   await pressControl('Laugh');
   expect(screen.getByText("That's no longer available.")).toBeOnTheScreen();
   expect(screen.queryByText('😂 You laughed')).toBeNull();
@@ -64,15 +64,15 @@ test('a second press removes a reaction', async () => {
 
 test('any typed emoji becomes the reaction', async () => {
   await renderThread();
-  await pressAndSettle('More emoji');
+  await pressSheetButton('More emoji');
   fireEvent.changeText(screen.getByLabelText('Or type any emoji'), '👩🏽‍🚀');
-  await advanceTime(TRANSITION_MS);
+  await waitForSheet();
   expect(screen.getByLabelText('Remove your 👩🏽‍🚀')).toBeOnTheScreen();
 });
 
 test('typed text that is not an emoji is refused', async () => {
   await renderThread();
-  await pressAndSettle('More emoji');
+  await pressSheetButton('More emoji');
   fireEvent.changeText(screen.getByLabelText('Or type any emoji'), 'lol');
   expect(
     screen.getByText('Type one emoji, and nothing else.'),
@@ -85,7 +85,7 @@ test.each(['longPress', 'accessibilityAction'])(
     const { server, ada, deniz } = await renderThread();
     const parent = await sendText(deniz, ada, 'Lunch?');
     await openMenu('Lunch?', eventName);
-    await pressAndSettle('Reply');
+    await pressSheetButton('Reply');
     await submitText('Yes');
     expect(server.records.messages.at(-1).replyToId).toBe(parent.id);
     expect(screen.getAllByText('Lunch?')).toHaveLength(2);
@@ -96,7 +96,7 @@ test('a long press leads to a report of the message', async () => {
   const { ada, deniz } = await renderThread();
   const message = await sendText(deniz, ada, 'Buy now');
   await openMenu('Buy now');
-  await pressAndSettle('Report');
+  await pressSheetButton('Report');
   expect(ada.record.reports.get(message.id)).toMatchObject({
     targetType: 'message',
   });

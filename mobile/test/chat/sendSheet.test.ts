@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { filterFriends } from '../../src/services/chat/friendSearch';
-import { createChat, failRequest, pressAndSettle } from '../support/chat';
-import { pressControl } from '../support/renderApp';
+import { createChat } from '../support/chat';
+import { failRequest } from '../support/memoryServer/transport';
+import { pressControl, pressSheetButton } from '../support/renderApp';
 
 test.each(['ışıl', 'IŞIL', 'işil', 'İSİL', ' @Isil_K '])(
   'the search "%s" finds Işıl',
@@ -18,7 +19,7 @@ test('the sheet lists friends before its own request is answered', async () => {
   const { transport, launchApp } = await createChat();
   await launchApp();
   transport.holdResponses('listFriends');
-  await pressAndSettle('Send');
+  await pressSheetButton('Send');
   expect(screen.getByText('Deniz')).toBeOnTheScreen();
 });
 
@@ -36,7 +37,7 @@ test('a search finds a friend on a later page', async () => {
     return { items: friends.slice(index, index + 1), next };
   };
   await launchApp();
-  await pressAndSettle('Send');
+  await pressSheetButton('Send');
   fireEvent.changeText(screen.getByLabelText('Search friends'), 'zey');
   expect(screen.getByText('Zeynep')).toBeOnTheScreen();
   expect(screen.queryByText('Deniz')).toBeNull();
@@ -45,9 +46,9 @@ test('a search finds a friend on a later page', async () => {
 test('a double tap on a friend sends once', async () => {
   const { server, launchApp } = await createChat();
   await launchApp();
-  await pressAndSettle('Send');
+  await pressSheetButton('Send');
   await pressControl(/Deniz/);
-  await pressAndSettle(/Deniz/);
+  await pressSheetButton(/Deniz/);
   expect(server.records.messages).toHaveLength(1);
 });
 
@@ -58,8 +59,8 @@ test('a retry after a lost response does not double the meme', async () => {
     respond();
     failRequest();
   };
-  await pressAndSettle('Send');
-  await pressAndSettle(/Deniz/);
+  await pressSheetButton('Send');
+  await pressSheetButton(/Deniz/);
   delete transport.interceptors.sendMessage;
   await pressControl('Try again');
   expect(screen.getByText('Sent')).toBeOnTheScreen();
@@ -69,9 +70,9 @@ test('a retry after a lost response does not double the meme', async () => {
 test('a send to a former friend shows the reason for its refusal', async () => {
   const { ada, deniz, launchApp } = await createChat();
   await launchApp();
-  await pressAndSettle('Send');
+  await pressSheetButton('Send');
   await deniz.call('unfollowUser', { userId: ada.id });
-  await pressAndSettle(/Deniz/);
+  await pressSheetButton(/Deniz/);
   expect(
     screen.getByText('You can only message friends who follow you back.'),
   ).toBeOnTheScreen();

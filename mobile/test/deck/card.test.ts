@@ -6,9 +6,12 @@ import {
   renderDeck,
 } from '../support/deck';
 import { createMemoryServer } from '../support/memoryServer';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
-
-const SHEET_ANIMATION_MS = 1_000;
+import {
+  advanceTime,
+  pressControl,
+  pressSheetButton,
+  renderApp,
+} from '../support/renderApp';
 
 async function failImageLoad(meme) {
   fireEvent(screen.getByTestId(meme.imageUrl), 'error');
@@ -17,8 +20,7 @@ async function failImageLoad(meme) {
 
 async function chooseReportOption(name) {
   await pressControl('Report');
-  await pressControl(name);
-  await advanceTime(SHEET_ANIMATION_MS);
+  await pressSheetButton(name);
 }
 
 test('a card credits its creator and community', async () => {

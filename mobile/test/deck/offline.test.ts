@@ -1,38 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   getTopCardId,
   laughAtCards,
   listStoredSwipes,
   renderDeck,
 } from '../support/deck';
-import { advanceTime, pressControl } from '../support/renderApp';
-
-const CACHE_WRITE_INTERVAL_MS = 1_000;
+import { pressControl, waitForCacheWrite } from '../support/renderApp';
 
 async function renderStoredDeck() {
   const deck = await renderDeck();
-  await advanceTime(CACHE_WRITE_INTERVAL_MS);
-  return deck;
-}
-
-async function signIn(server, email) {
-  await pressControl('Continue with e-mail');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), email);
-  await pressControl('Send code');
-  fireEvent.changeText(
-    screen.getByLabelText('Code'),
-    server.codesByEmail.get(email),
-  );
-  await advanceTime();
-}
-
-/** Queues one swipe, and lets the app find its session revoked. */
-async function expireSessionWithQueuedSwipe() {
-  const deck = await renderDeck();
-  await deck.setOnline(false);
-  await laughAtCards(1);
-  await deck.user.call('signOut');
-  await deck.setOnline(true);
+  await waitForCacheWrite();
   return deck;
 }
 
@@ -72,18 +49,4 @@ test('running out of cards offline does not claim that everything was seen', asy
   await setOnline(false);
   await laughAtCards(1);
   expect(screen.getByText(/back online/)).toBeOnTheScreen();
-});
-
-test('an expired session keeps the queue for the next sign-in', async () => {
-  const { server, memes, user } = await expireSessionWithQueuedSwipe();
-  await signIn(server, user.email);
-  expect(listStoredSwipes(user)).toEqual([[memes[0].id, 'laugh']]);
-});
-
-test("another account does not send an expired session's queue", async () => {
-  const { server, memes } = await expireSessionWithQueuedSwipe();
-  const otherUser = server.createUser();
-  await signIn(server, otherUser.email);
-  expect(getTopCardId()).toBe(memes[0].id);
-  expect(listStoredSwipes(otherUser)).toEqual([]);
 });

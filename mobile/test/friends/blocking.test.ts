@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { getTopCardId } from '../support/deck';
 import { createMemoryServer, makeFriends } from '../support/memoryServer';
+import { openProfile } from '../support/profile';
 import {
-  openProfile,
+  pressControl,
   pressSheetButton,
+  renderApp,
   renderNewUser,
-} from '../support/profile';
-import { pressControl, renderApp } from '../support/renderApp';
+} from '../support/renderApp';
 
 /** Blocks a soulmate and then loses the connection, so that no refetch can hide them. */
 async function blockSoulmate() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { makeFriends } from '../support/memoryServer';
-import { openProfile, renderNewUser } from '../support/profile';
-import { advanceTime, pressControl } from '../support/renderApp';
+import { openProfile } from '../support/profile';
+import { advanceTime, pressControl, renderNewUser } from '../support/renderApp';
 
 async function renderUserProfile() {
   const { server, user, setOnline } = await renderNewUser();

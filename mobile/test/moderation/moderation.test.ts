@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { buildMeme } from '../support/builders';
 import { toPage } from '../support/memoryServer/records';
-import { openProfile, renderNewUser } from '../support/profile';
-import { pressControl } from '../support/renderApp';
+import { openProfile } from '../support/profile';
+import { pressControl, renderNewUser } from '../support/renderApp';
 
 const meme = buildMeme();
 const target = { targetType: 'meme', targetId: meme.id };

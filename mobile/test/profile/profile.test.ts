@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { openProfile, renderNewUser } from '../support/profile';
-import { advanceTime, pressControl } from '../support/renderApp';
-
-const CACHE_WRITE_DELAY_MS = 1_100;
+import { openProfile } from '../support/profile';
+import {
+  pressControl,
+  renderNewUser,
+  waitForCacheWrite,
+} from '../support/renderApp';
 
 test('the level card shows the progress to the next level', async () => {
   await renderNewUser({ laughsCaused: 40 });
@@ -76,7 +78,7 @@ test('uploads show from the cache after an offline restart', async () => {
   const { server, user, setOnline, restartApp } = await renderNewUser();
   server.createMemes(1, { uploaderId: user.id, laughCount: 3 });
   await openProfile();
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   await setOnline(false);
   await restartApp();
   await openProfile();

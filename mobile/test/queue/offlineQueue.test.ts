@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { onlineManager } from '@tanstack/react-query';
 import fc from 'fast-check';
 import { buildSwipe } from '../support/builders';
-import { RouteError } from '../support/memoryServer';
-import { NetworkError } from '../support/memoryServer/transport';
+import {
+  failRequest,
+  respondWithError,
+} from '../support/memoryServer/transport';
 import { createServices } from '../support/services';
 
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -18,10 +20,6 @@ function listStoredIds(user) {
   return user.record.swipes.map(({ id }) => id);
 }
 
-function failWith(error) {
-  return () => Promise.reject(error);
-}
-
 function waitForTimeout(durationMs) {
   return new Promise(resolve => setTimeout(resolve, durationMs));
 }
@@ -32,7 +30,7 @@ test.each(['internal', 'rate_limited', 'unauthenticated'])(
   'a write is kept after the error %s',
   async code => {
     const { queue, memes, transport } = await createServices(1);
-    transport.interceptors.recordSwipes = failWith(new RouteError(code));
+    transport.interceptors.recordSwipes = respondWithError(code);
     enqueueSwipe(queue, memes[0]);
     await queue.flush();
     expect(queue.store.getState().writes).toHaveLength(1);
@@ -67,7 +65,7 @@ test('the delay between retries doubles', async () => {
   const attemptTimes = [];
   transport.interceptors.recordSwipes = () => {
     attemptTimes.push(Date.now() - startTime);
-    throw new NetworkError();
+    failRequest();
   };
   enqueueSwipe(queue, memes[0]);
   await jest.advanceTimersByTimeAsync(8_000);
@@ -87,7 +85,8 @@ test('offline swipes are sent in batches of at most 100', async () => {
 
 test('a write is sent although storage is full', async () => {
   const { queue, memes, device, user } = await createServices(1);
-  device.keyValueStore.setItem = failWith(new Error('Storage is full'));
+  device.keyValueStore.setItem = () =>
+    Promise.reject(new Error('Storage is full'));
   const swipeId = enqueueSwipe(queue, memes[0]);
   await queue.flush();
   expect(listStoredIds(user)).toEqual([swipeId]);
@@ -95,12 +94,12 @@ test('a write is sent although storage is full', async () => {
 
 const FAULTS = {
   none: respond => respond(),
-  droppedRequest: failWith(new NetworkError()),
-  serverError: failWith(new RouteError('internal')),
+  droppedRequest: failRequest,
+  serverError: respondWithError('internal'),
   slowRequest: respond => waitForTimeout(2_500).then(respond),
   lostResponse(respond) {
     respond();
-    throw new NetworkError();
+    failRequest();
   },
   slowResponse(respond) {
     const output = respond();

@@ -1,16 +1,28 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
-  failRequest,
   getComposer,
   openThread,
   renderThread,
   submitText,
 } from '../support/chat';
-import { createMemoryServer, RouteError } from '../support/memoryServer';
+import {
+  getTopCardId,
+  laughAtCards,
+  listStoredSwipes,
+  renderDeck,
+} from '../support/deck';
+import { createMemoryServer } from '../support/memoryServer';
+import {
+  failRequest,
+  respondWithError,
+} from '../support/memoryServer/transport';
 import { openProfile } from '../support/profile';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
-
-const CACHE_WRITE_DELAY_MS = 1_100;
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  waitForCacheWrite,
+} from '../support/renderApp';
 
 async function signIn(server, email) {
   await pressControl('Continue with e-mail');
@@ -28,7 +40,15 @@ async function expireSession(user, setOnline) {
   await setOnline(false);
   await user.call('signOut');
   await setOnline(true);
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
+}
+
+async function expireSessionWithQueuedSwipe() {
+  const deck = await renderDeck();
+  await deck.setOnline(false);
+  await laughAtCards(1);
+  await expireSession(deck.user, deck.setOnline);
+  return deck;
 }
 
 /** Opens the sign-in screen in English, for an account that uses Turkish. */
@@ -53,6 +73,20 @@ test("without a choice at sign-in, the account's language applies", async () => 
   expect(screen.getByRole('tab', { name: 'Deste' })).toBeOnTheScreen();
 });
 
+test('an expired session keeps the queue for the next sign-in', async () => {
+  const { server, memes, user } = await expireSessionWithQueuedSwipe();
+  await signIn(server, user.email);
+  expect(listStoredSwipes(user)).toEqual([[memes[0].id, 'laugh']]);
+});
+
+test("another account does not send an expired session's queue", async () => {
+  const { server, memes } = await expireSessionWithQueuedSwipe();
+  const otherUser = server.createUser();
+  await signIn(server, otherUser.email);
+  expect(getTopCardId()).toBe(memes[0].id);
+  expect(listStoredSwipes(otherUser)).toEqual([]);
+});
+
 test('an expired session keeps a draft for the next sign-in', async () => {
   const { server, ada, setOnline } = await renderThread();
   fireEvent.changeText(getComposer(), 'Half a thou');
@@ -64,11 +98,9 @@ test('an expired session keeps a draft for the next sign-in', async () => {
 
 test('a message sent with an expired session can be retried after sign-in', async () => {
   const { server, ada, transport } = await renderThread();
-  transport.interceptors.sendMessage = () => {
-    throw new RouteError('unauthenticated');
-  };
+  transport.interceptors.sendMessage = respondWithError('unauthenticated');
   await submitText('Hello');
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   delete transport.interceptors.sendMessage;
   await signIn(server, ada.email);
   await openThread();
@@ -78,7 +110,7 @@ test('a message sent with an expired session can be retried after sign-in', asyn
 
 test('an expired session erases the cached reads', async () => {
   const { ada, device, setOnline } = await renderThread();
-  await advanceTime(CACHE_WRITE_DELAY_MS);
+  await waitForCacheWrite();
   expect(JSON.stringify([...device.storedValues])).toContain('Deniz');
   await expireSession(ada, setOnline);
   expect(JSON.stringify([...device.storedValues])).not.toContain('Deniz');

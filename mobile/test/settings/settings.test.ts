@@ -1,20 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderDeck } from '../support/deck';
-import { RouteError } from '../support/memoryServer';
+import { respondWithError } from '../support/memoryServer/transport';
+import { openProfile } from '../support/profile';
 import {
-  openProfile,
+  advanceTime,
+  pressControl,
   pressSheetButton,
   renderNewUser,
-} from '../support/profile';
-import { advanceTime, pressControl } from '../support/renderApp';
+} from '../support/renderApp';
 
 /** Leaves one swipe in the queue, because the server fails to store it. */
 async function renderWithQueuedSwipe() {
   const phone = await renderDeck(3);
-  phone.transport.interceptors.recordSwipes = () => {
-    throw new RouteError('unavailable');
-  };
+  phone.transport.interceptors.recordSwipes = respondWithError('unavailable');
   await pressControl('Laugh');
   await openProfile('Settings');
   return phone;

@@ -6,11 +6,7 @@ import {
   makeFriends,
   type MemoryUser,
 } from './memoryServer';
-import { NetworkError } from './memoryServer/transport';
 import { advanceTime, createPhone, pressControl } from './renderApp';
-
-/** Covers the opening or closing of a sheet. */
-export const TRANSITION_MS = 400;
 
 afterEach(() => focusManager.setFocused(undefined));
 
@@ -49,7 +45,7 @@ export async function renderThread() {
 }
 
 /** Calls a route from another device, and lets the app handle the events. */
-export async function callAs(user: MemoryUser, name, input) {
+async function callAs(user: MemoryUser, name, input) {
   const output = await act(() => user.call(name, input));
   await advanceTime();
   return output;
@@ -72,18 +68,9 @@ export function laughAt(recipient: MemoryUser, message: { id: string }) {
   return callAs(recipient, 'laughAtMessage', { messageId: message.id });
 }
 
-export function failRequest() {
-  throw new NetworkError();
-}
-
 export async function setForeground(isForeground: boolean) {
   act(() => focusManager.setFocused(isForeground));
   await advanceTime();
-}
-
-export async function pressAndSettle(name: string | RegExp) {
-  await pressControl(name);
-  await advanceTime(TRANSITION_MS);
 }
 
 export async function openThread(peerName = 'Deniz') {

@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 import type { Device, ImageViewProps } from '../../src/device/types';
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 /** Its test id is its URI. It never loads by itself: fire its `load` or `error` event. */
 function ImageView({ uri, ...props }: ImageViewProps) {
   return (

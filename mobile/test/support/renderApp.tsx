@@ -1,13 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { createFakeDevice } from './fakeDevice';
-import type { MemoryServer, MemoryUser } from './memoryServer';
+import {
+  createMemoryServer,
+  type MemoryServer,
+  type MemoryUser,
+} from './memoryServer';
 import { createMemoryTransport } from './memoryServer/transport';
 
 const SERVER_URL = 'https://kikir.example';
 const FRAME_MS = 16;
 /** Enough for a request, the render of its response, and the requests that this starts. */
 const SETTLE_MS = 5 * FRAME_MS;
+const SHEET_ANIMATION_MS = 400;
+const CACHE_WRITE_DELAY_MS = 1_100;
 
 /** Advances the fake clock frame by frame, running promises and renders in between. */
 export async function advanceTime(durationMs = SETTLE_MS) {
@@ -16,10 +22,26 @@ export async function advanceTime(durationMs = SETTLE_MS) {
   }
 }
 
+/** Waits until a sheet has opened or closed. */
+export function waitForSheet() {
+  return advanceTime(SHEET_ANIMATION_MS);
+}
+
+/** Waits for the query cache's throttled write to storage. */
+export function waitForCacheWrite() {
+  return advanceTime(CACHE_WRITE_DELAY_MS);
+}
+
 /** Presses a control and lets the app settle. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
+}
+
+/** Presses a button that opens or closes a sheet. */
+export async function pressSheetButton(name: string | RegExp) {
+  await pressControl(name);
+  await waitForSheet();
 }
 
 /** A phone on which the app is not yet running, for a test that first prepares the device or the transport. */
@@ -64,4 +86,11 @@ export async function renderApp(server: MemoryServer, user?: MemoryUser) {
   const phone = await createPhone(server, user);
   await phone.launchApp();
   return phone;
+}
+
+/** Launches the app for a new user on a server of their own. */
+export async function renderNewUser(userFields = {}) {
+  const server = createMemoryServer();
+  const user = server.createUser(userFields);
+  return { server, user, ...(await renderApp(server, user)) };
 }

@@ -1,12 +1,14 @@
 import { LIMITS } from '@kikir/common';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryServer, RouteError } from '../support/memoryServer';
+import { openProfile } from '../support/profile';
 import {
-  openProfile,
+  advanceTime,
+  createPhone,
+  pressControl,
   pressSheetButton,
   renderNewUser,
-} from '../support/profile';
-import { advanceTime, createPhone, pressControl } from '../support/renderApp';
+} from '../support/renderApp';
 
 async function renderUpload() {
   const phone = await renderNewUser();

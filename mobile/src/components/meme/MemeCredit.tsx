@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenUrl } from '../../hooks/links';
-import { MIN_TARGET_SIZE, SPACING, TEXT_STYLES } from '../../theme';
+import { MIN_TARGET_SIZE, TEXT_STYLES } from '../../theme';
 import { AppText, Touchable } from '../ui';
 
 interface MemeCreditProps {

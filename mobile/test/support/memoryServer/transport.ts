@@ -1,14 +1,29 @@
-import { type RouteName, ROUTES, STATUS_BY_ERROR_CODE } from '@kikir/common';
+import {
+  type ErrorCode,
+  type RouteName,
+  ROUTES,
+  STATUS_BY_ERROR_CODE,
+} from '@kikir/common';
 import type { InternalAxiosRequestConfig } from 'axios';
 import { type MemoryServer, RouteError } from '.';
 import { MemorySocket } from './socket';
 
-/** Wraps a request. It can throw a RouteError or a NetworkError, or delay, before or after `respond`. */
+/** Wraps a request. It can fail or delay, before or after `respond`. */
 type Interceptor = (respond: () => unknown) => unknown;
 
-export class NetworkError extends Error {}
+class NetworkError extends Error {}
 
-export type MemoryTransport = ReturnType<typeof createMemoryTransport>;
+/** An interceptor that fails as a lost connection does. */
+export function failRequest() {
+  throw new NetworkError();
+}
+
+/** Returns an interceptor that responds with the error `code`. */
+export function respondWithError(code: ErrorCode) {
+  return () => {
+    throw new RouteError(code);
+  };
+}
 
 /** Reverses `encodeRequest`. */
 function decodeRequest({
