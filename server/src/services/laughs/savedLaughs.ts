@@ -16,22 +16,24 @@ export async function listSavedLaughs(
   cursor: string | undefined,
 ): Promise<Page<Meme>> {
   // The union's branches have no WHERE, which lets PostgreSQL merge their indexes in order.
+  // The filters are scalar subqueries, because joins would read every laugh before the LIMIT.
   const rows = await database.queryRows<MemeRow & CursorRow>(
     `WITH verdicts AS NOT MATERIALIZED (
        SELECT user_id, meme_id, sequence, verdict FROM swipes
        UNION ALL
        SELECT recipient_id, meme_id, sequence, 'laugh'::text FROM message_laughs
+     ), page AS (
+       SELECT meme_id, sequence FROM verdicts laugh
+       WHERE user_id = $1 AND verdict = 'laugh' AND sequence < $2
+         AND sequence = (
+           SELECT max(sequence) FROM verdicts
+           WHERE user_id = $1 AND verdict = 'laugh' AND meme_id = laugh.meme_id GROUP BY meme_id
+         )
+         AND (SELECT ${buildMemeVisibilitySql('$1')} FROM memes WHERE id = laugh.meme_id)
+       ORDER BY sequence DESC LIMIT ${DEFAULT_PAGE_SIZE + 1}
      )
-     SELECT ${MEME_COLUMNS}, laugh.sequence AS cursor
-     FROM verdicts laugh JOIN memes ON memes.id = laugh.meme_id
-     WHERE laugh.user_id = $1 AND laugh.verdict = 'laugh' AND laugh.sequence < $2
-       AND ${buildMemeVisibilitySql('$1')}
-       AND NOT EXISTS (
-         SELECT FROM verdicts later
-         WHERE later.user_id = $1 AND later.verdict = 'laugh'
-           AND later.meme_id = laugh.meme_id AND later.sequence > laugh.sequence
-       )
-     ORDER BY laugh.sequence DESC LIMIT ${DEFAULT_PAGE_SIZE + 1}`,
+     SELECT ${MEME_COLUMNS}, sequence AS cursor
+     FROM page JOIN memes ON memes.id = meme_id ORDER BY sequence DESC`,
     [userId, getUpperBound(cursor)],
   );
   return toPage(rows, row => toMeme(row, settings.publicUrl));
