@@ -50,3 +50,14 @@ test('running out of cards offline does not claim that everything was seen', asy
   await laughAtCards(1);
   expect(screen.getByText(/back online/)).toBeOnTheScreen();
 });
+
+test("offline swipes extend yesterday's streak by one day", async () => {
+  jest.setSystemTime(new Date('2027-01-15T12:00'));
+  const { setOnline } = await renderDeck(3, {
+    streakCurrent: 4,
+    lastSwipeDate: '2027-01-14',
+  });
+  await setOnline(false);
+  await laughAtCards(2);
+  expect(screen.getByLabelText('5-day streak')).toBeOnTheScreen();
+});

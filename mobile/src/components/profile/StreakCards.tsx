@@ -21,7 +21,7 @@ export function StreakCards(): ReactElement {
     {
       icon: Trophy,
       label: t('profile.bestStreak'),
-      dayCount: streakBest,
+      dayCount: Math.max(streakBest, currentStreak),
     },
   ];
   return (
