@@ -68,13 +68,17 @@ export function CategoryChips({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: 10,
+  },
   chip: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.smallGap,
-    // Two equal columns, unless a label needs a whole row.
+    // Two equal columns, unless a label is wider.
     minWidth: '48%',
     minHeight: 52,
     paddingHorizontal: SPACING.narrowGutter,
