@@ -1,4 +1,4 @@
-import { getDeviceTimezone } from '../src/services/timezone';
+import { getDeviceTimezone } from '../../src/services/timezone';
 
 test.each([
   ['Europe/Istanbul', 'Europe/Istanbul'],
