@@ -17,11 +17,22 @@ import {
 } from './batchQueries';
 import { type AcceptedSwipe, planBatch } from './planBatch';
 import { extendStreak } from './streak';
-import { listObservations } from './swipeHistory';
+import { listObservations, type SwipeHistory } from './swipeHistory';
+
+/** The swipes between two decks share a history, and so one fit. */
+const termsByHistory = new WeakMap<SwipeHistory, UserTerms>();
 
 /** The phone's clock is trusted, except that a future time counts as `now`. */
 function getSwipeTime({ at }: Swipe, now: Date): Date {
   return new Date(Math.min(Date.parse(at), now.getTime()));
+}
+
+function getUserTerms(history: SwipeHistory, catalog: Catalog): UserTerms {
+  const terms =
+    termsByHistory.get(history) ??
+    fitUserTerms(listObservations(history, catalog), catalog.meanLaughRate);
+  termsByHistory.set(history, terms);
+  return terms;
 }
 
 function computeResidual(
@@ -60,10 +71,7 @@ async function buildSwipeRows(
 ): Promise<SwipeRow[]> {
   const catalog = await catalogReplica.getCached();
   const history = await swipeHistories.getCached(userId);
-  const terms = fitUserTerms(
-    listObservations(history, catalog),
-    catalog.meanLaughRate,
-  );
+  const terms = getUserTerms(history, catalog);
   return swipes.map(swipe =>
     toSwipeRow(swipe, computeResidual(swipe, catalog, terms), now),
   );

@@ -21,6 +21,7 @@ interface Community {
 
 /** A meme is on trial until it has this many swipes. */
 const TRIAL_SWIPE_COUNT = 20;
+const MAX_CACHED_MEME_COUNT = 10_000;
 
 /** The features of every live meme, ranked by quality. */
 export class Catalog {
@@ -28,6 +29,8 @@ export class Catalog {
   private readonly table = new MemeTable();
   private readonly communities = new Map<number, Community>();
   private readonly partitions: Partition[] = [];
+  /** Concurrent decks rate mostly the same memes. Any change to the catalog clears this. */
+  private readonly ratedMemeCache = new Map<number, RatedMeme>();
 
   private constructor(private model: TrainedModel) {}
 
@@ -53,22 +56,13 @@ export class Catalog {
   /** Scores switch to `model` at once. The catalog stays usable while it is re-ranked. */
   async applyModel(model: TrainedModel): Promise<void> {
     this.model = model;
+    this.ratedMemeCache.clear();
     await this.sortPartitions();
   }
 
   /** Returns undefined unless the meme is live. */
   findMeme(ordinal: number): RatedMeme | undefined {
-    const meme = this.table.get(ordinal);
-    if (meme) {
-      const trained = this.model.memes.get(ordinal);
-      const { estimator } = this.ensureCommunity(meme);
-      meme.quality = estimator.estimateQuality(
-        meme,
-        trained?.residualCorrection ?? 0,
-      );
-      meme.style = trained?.style ?? null;
-    }
-    return meme;
+    return this.ratedMemeCache.get(ordinal) ?? this.rateMeme(ordinal);
   }
 
   getMeme(ordinal: number): RatedMeme {
@@ -90,6 +84,7 @@ export class Catalog {
   upsertMeme(meme: MemeFeatures): void {
     this.removeMeme(meme.ordinal);
     this.storeMeme(meme);
+    this.ratedMemeCache.clear();
     const { ordinals } = this.ensurePartition(meme);
     const { quality } = this.getMeme(meme.ordinal);
     ordinals.splice(this.findRank(ordinals, quality), 0, meme.ordinal);
@@ -102,7 +97,28 @@ export class Catalog {
       ordinals.splice(ordinals.indexOf(ordinal), 1);
       this.ensureCommunity(meme).estimator.removeMeme(meme);
       this.table.delete(ordinal);
+      this.ratedMemeCache.clear();
     }
+  }
+
+  private rateMeme(ordinal: number): RatedMeme | undefined {
+    const meme = this.table.get(ordinal);
+    if (!meme) {
+      return undefined;
+    }
+    const trained = this.model.memes.get(ordinal);
+    const { estimator } = this.ensureCommunity(meme);
+    meme.quality = estimator.estimateQuality(
+      meme,
+      trained?.residualCorrection ?? 0,
+    );
+    meme.style = trained?.style ?? null;
+
+    if (this.ratedMemeCache.size >= MAX_CACHED_MEME_COUNT) {
+      this.ratedMemeCache.clear();
+    }
+    this.ratedMemeCache.set(ordinal, meme);
+    return meme;
   }
 
   private storeMeme(meme: MemeFeatures): void {
