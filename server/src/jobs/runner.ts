@@ -41,6 +41,8 @@ function startWorker(context: ServerContext): Promise<Runner> {
     concurrency: CONCURRENT_JOB_COUNT,
     maxPoolSize: CONCURRENT_JOB_COUNT,
     noHandleSignals: true,
+    // Without batching, a job that ends during an outage causes an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(
       () => (level, message) => logger[LOG_LEVELS[level]](message),
     ),
@@ -60,6 +62,23 @@ function startWorker(context: ServerContext): Promise<Runner> {
   });
 }
 
+/** Resolves when the worker has stopped: by itself, after `aborted`, or after a failed fetch of a job. */
+async function runWorker(
+  context: ServerContext,
+  aborted: Promise<unknown>,
+): Promise<void> {
+  const worker = await startWorker(context);
+  // A worker caches the failure of its first fetch, and would never fetch a job again.
+  const fetchFailed = once(worker.events, 'worker:getJob:error');
+  const isRunning = await Promise.race([
+    worker.promise.then(() => false),
+    Promise.race([fetchFailed, aborted]).then(() => true),
+  ]);
+  if (isRunning) {
+    await worker.stop();
+  }
+}
+
 /** graphile-worker stops for good after some database errors, so this restarts it until `signal` aborts. */
 async function superviseWorker(
   context: ServerContext,
@@ -71,11 +90,7 @@ async function superviseWorker(
       for (const job of JOBS.filter(({ runsAtStartup }) => runsAtStartup)) {
         await enqueueJob(context.database, job.name);
       }
-      const worker = await startWorker(context);
-      await Promise.race([worker.promise, aborted]);
-      if (signal.aborted) {
-        await worker.stop();
-      }
+      await runWorker(context, aborted);
     } catch (err) {
       context.logger.error({ err }, 'job worker failed');
     }

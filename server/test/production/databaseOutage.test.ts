@@ -7,6 +7,7 @@ import getPort from 'get-port';
 import pg from 'pg';
 import { afterAll, describe, expect, beforeAll, test } from 'vitest';
 import { enqueueJob } from '../../src/services/jobQueue';
+import { waitForBlockedBackend } from '../support/locks';
 import { sendText } from '../support/messages';
 import {
   createRouteScenario,
@@ -58,8 +59,17 @@ afterAll(async () => {
   databaseProxy.close();
 });
 
+function startOutageDuringJob() {
+  return server.database.runTransaction(async transaction => {
+    await transaction.execute('LOCK TABLE deletion_requests');
+    await enqueueJob(server.database, 'purge');
+    await waitForBlockedBackend(server);
+    databaseProxy.close();
+  });
+}
+
 describe('while PostgreSQL is unreachable', () => {
-  beforeAll(databaseProxy.close);
+  beforeAll(startOutageDuringJob);
 
   test.each(ROUTE_NAMES.filter(name => name !== 'getServerInfo'))(
     '%s responds 503',
