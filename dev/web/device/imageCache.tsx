@@ -51,7 +51,12 @@ export function createImageCache(phoneName: string): ImageCache {
       };
     }, [uri]);
 
-    return objectUrl ? (
+    if (!objectUrl) {
+      return accessibilityLabel ? (
+        <span role="img" aria-label={accessibilityLabel} />
+      ) : null;
+    }
+    return (
       <img
         className="cached-image"
         src={objectUrl}
@@ -61,7 +66,7 @@ export function createImageCache(phoneName: string): ImageCache {
         onError={onError}
         style={{ objectFit: resizeMode }}
       />
-    ) : null;
+    );
   }
 
   function ImageView(props: ImageViewProps): ReactElement {

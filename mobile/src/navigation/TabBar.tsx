@@ -47,10 +47,10 @@ export function TabBar({
             style={styles.tab}
           >
             <Icon icon={icon} color={color} />
-            <Badge count={badgeCount} style={styles.badge} />
             <AppText variant="label" color={color} numberOfLines={1}>
               {label}
             </AppText>
+            <Badge count={badgeCount} style={styles.badge} />
           </Touchable>
         );
       })}

@@ -37,6 +37,7 @@ function ThreadRowView({ thread, now }: ThreadRowProps): ReactElement {
 
   return (
     <Surface
+      testID="thread-row"
       onPress={() => openThread(thread.id)}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       style={styles.row}

@@ -8,6 +8,7 @@ interface SurfaceProps {
   /** Makes the whole surface one button. */
   onPress?: () => void;
   accessibilityLabel?: string;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,6 +17,7 @@ export function Surface({
   children,
   onPress,
   accessibilityLabel,
+  testID,
   style,
 }: SurfaceProps): ReactElement {
   const styles = useStyles();
@@ -23,12 +25,15 @@ export function Surface({
     <Touchable
       onPress={onPress}
       aria-label={accessibilityLabel}
+      testID={testID}
       style={[styles.surface, style]}
     >
       {children}
     </Touchable>
   ) : (
-    <View style={[styles.surface, style]}>{children}</View>
+    <View testID={testID} style={[styles.surface, style]}>
+      {children}
+    </View>
   );
 }
 
