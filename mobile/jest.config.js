@@ -20,6 +20,8 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    // Plain JavaScript, and the slowest file to transform.
+    'Renderer/implementations/',
   ],
   fakeTimers: { enableGlobally: true },
   // With an empty cache, the first render also transforms React Native.

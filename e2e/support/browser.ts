@@ -12,6 +12,27 @@ const BROWSER_COMMANDS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+/** Replaces Playwright's own list, since Chromium reads only the last one. */
+const DISABLED_FEATURES = [
+  // Each starts a renderer process for every browser context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'SpareRendererForSitePerProcess',
+  // Each uses the network.
+  'AimEnabled',
+  'MediaRouter',
+  'PreconnectToSearch',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'Translate',
+  'AutofillServerCommunication',
+  // Each interferes with automation.
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export function getLaunchOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ||
@@ -30,6 +51,8 @@ export function getLaunchOptions(): LaunchOptions {
       '--disable-component-update',
       '--disable-sync',
       '--no-first-run',
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
   };
 }

@@ -8,11 +8,12 @@ export async function openPhonePage(
 ) {
   const page = await context.newPage();
   if (user) {
-    await page.goto(`${previewUrl}/preview/config`);
     const credentials = JSON.stringify({ userId: user.id, token: user.token });
-    await page.evaluate(
-      `localStorage.setItem('kikir:left:credentials', ${JSON.stringify(credentials)})`,
-    );
+    // On the first load only, so that a reload does not undo a sign-out.
+    await page.addInitScript(`if (!sessionStorage.isSeeded) {
+      sessionStorage.isSeeded = true;
+      localStorage.setItem('kikir:left:credentials', ${JSON.stringify(credentials)});
+    }`);
   }
   await page.goto(`${previewUrl}/phone.html?phone=left`);
   return page;
