@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { createApiClient } from '@kikir/dev/apiClient';
 import { startServerProcess } from '@kikir/dev/serverProcess';
 import getPort from 'get-port';
+import { bindUser } from '../support/instances';
 import { createUpload } from '../support/memes';
 import { sendMeme } from '../support/messages';
 import { sendRawRequest } from '../support/routeScenario';
@@ -23,10 +23,7 @@ const acknowledged = {
 
 /** Writes through `instance` until a request fails. */
 async function generateWrites(instance, friends) {
-  const [user, friend] = friends.map(member => ({
-    ...member,
-    ...createApiClient(instance.url, member.token),
-  }));
+  const [user, friend] = friends.map(member => bindUser(member, instance.url));
   while (true) {
     const meme = await createUpload(server, user);
     const [swipe] = await swipeMemes(friend, [meme]);

@@ -2,7 +2,7 @@ import { createSandbox } from '@kikir/dev/sandbox';
 import { startServerProcess } from '@kikir/dev/serverProcess';
 import getPort from 'get-port';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { startInstance } from '../realtime/instances';
+import { startInstance } from '../support/instances';
 import { runBuiltCommand } from '../support/builtCommand';
 import { waitForBlockedBackend } from '../support/locks';
 import { createMemes } from '../support/memes';

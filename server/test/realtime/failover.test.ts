@@ -8,7 +8,7 @@ import {
 import { listAllItems } from '../support/paging';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { POLL_OPTIONS } from '../support/sockets';
-import { startInstance } from './instances';
+import { startInstance } from '../support/instances';
 import { startSimulatedPhone } from './simulatedPhone';
 
 const server = await setUpTestServer();

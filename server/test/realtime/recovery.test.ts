@@ -8,7 +8,7 @@ import {
   waitForNextEvent,
 } from '../support/sockets';
 import { createFriends, createUser } from '../support/users';
-import { startInstance } from './instances';
+import { startInstance } from '../support/instances';
 
 const server = await setUpTestServer();
 const { database } = server;

@@ -2,8 +2,13 @@ import { createApiClient } from '@kikir/dev/apiClient';
 import { startServerProcess } from '@kikir/dev/serverProcess';
 import getPort from 'get-port';
 import { onTestFinished } from 'vitest';
-import type { TestServer } from '../support/testServer';
-import type { TestUser } from '../support/users';
+import type { TestServer } from './testServer';
+import type { TestUser } from './users';
+
+/** Returns a copy of `user` whose requests go to `serverUrl`. */
+export function bindUser(user: TestUser, serverUrl: string) {
+  return { ...user, ...createApiClient(serverUrl, user.token) };
+}
 
 /** Starts another instance on the database of `server`, as a child process that ends with the current test. */
 export async function startInstance({ sandbox, database }: TestServer) {
@@ -21,11 +26,7 @@ export async function startInstance({ sandbox, database }: TestServer) {
 
   return {
     ...instance,
-    /** Returns a copy of `user` whose requests go to this instance. */
-    bindUser: (user: TestUser) => ({
-      ...user,
-      ...createApiClient(instance.url, user.token),
-    }),
+    bindUser: (user: TestUser) => bindUser(user, instance.url),
     terminateConnections: () =>
       database.execute(
         `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
